@@ -1,0 +1,24 @@
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const dayFormatters = new Map();
+
+export const systemClock = { getTime: () => new Date() };
+
+export const addMinutes = (time, minuteCount) =>
+    new Date(time.getTime() + minuteCount * MINUTE_MS);
+
+/** Adds calendar days to a `YYYY-MM-DD` day. */
+export const addDays = (day, dayCount) =>
+    new Date(Date.parse(day) + dayCount * DAY_MS).toISOString().split("T")[0];
+
+/** Returns the `YYYY-MM-DD` on which `time` falls in `timeZone`. */
+export const getBusinessDay = (time, timeZone) => {
+    if (!dayFormatters.has(timeZone)) {
+        // Swedish dates are written in ISO 8601.
+        dayFormatters.set(
+            timeZone,
+            new Intl.DateTimeFormat("sv-SE", { timeZone }),
+        );
+    }
+    return dayFormatters.get(timeZone).format(time);
+};

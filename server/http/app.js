@@ -1,0 +1,56 @@
+import helmet from "@fastify/helmet";
+import multipart from "@fastify/multipart";
+import rateLimit from "@fastify/rate-limit";
+import websocket from "@fastify/websocket";
+import Fastify from "fastify";
+import { MAX_JSON_BYTES } from "../../rules/limits.js";
+import { routes } from "../routes.js";
+import { handleError } from "./errorHandler.js";
+import { HttpError, requireRecord } from "./errors.js";
+import { registerOpenApi } from "./openApi.js";
+import { registerRoute } from "./registerRoute.js";
+
+const REQUEST_TIMEOUT_MS = 300_000;
+const MAX_SOCKET_MESSAGE_BYTES = 1024;
+
+/** Builds the Fastify app. Each of `services` (db, settings, mailer, liveHub) becomes a request property. */
+export const buildApp = async services => {
+    const { settings } = services;
+    const app = Fastify({
+        https: settings.tls,
+        trustProxy: settings.trustProxy,
+        bodyLimit: MAX_JSON_BYTES,
+        requestTimeout: REQUEST_TIMEOUT_MS,
+        logger: { level: settings.logLevel },
+    });
+    for (const [name, service] of Object.entries(services)) {
+        app.decorateRequest(name, { getter: () => service });
+    }
+    app.decorateRequest("user", null);
+    app.decorateRequest("manager", null);
+    app.setErrorHandler(handleError);
+    app.setNotFoundHandler(() => requireRecord(null, "address"));
+    app.addHook("onRequest", async (_request, reply) => {
+        reply.header("cache-control", "no-store");
+    });
+
+    await app.register(helmet);
+    await app.register(multipart);
+    await app.register(websocket, {
+        options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+    });
+    await app.register(rateLimit, {
+        max: settings.rateLimit,
+        timeWindow: "1 minute",
+        keyGenerator: request => request.user?.id ?? request.ip,
+        errorResponseBuilder: (_request, { max }) =>
+            new HttpError(
+                429,
+                "too_many_requests",
+                `Too many requests: the limit is ${max} a minute.`,
+            ),
+    });
+    await registerOpenApi(app);
+    routes.forEach(route => registerRoute(app, route));
+    return app;
+};

@@ -1,0 +1,176 @@
+import sql from "sql-template-tag";
+import { calculateAmountOverLimit } from "../../rules/credit.js";
+import { RuleError } from "../../rules/errors.js";
+import { toMoney } from "../../rules/money.js";
+import { hasPermission } from "../../rules/permissions.js";
+import { DISCOUNT_CAP_MESSAGE } from "../../rules/pricing.js";
+import {
+    closeApprovalRequest,
+    requestApproval,
+} from "../approvals/requests.js";
+import { lockSaleCustomer } from "../customers/customers.js";
+import {
+    acquireAdvisoryLock,
+    insertRow,
+    insertRows,
+    prepareStatement,
+} from "../database/statements.js";
+import { createForbiddenError, HttpError } from "../http/errors.js";
+import { findPromotions } from "../promotions/promotions.js";
+import { assertShiftOpen, lockShift } from "../shifts/shifts.js";
+import { buildSale, priceSaleInput, settleSaleInput } from "./buildSale.js";
+import { completeStoredSale, flagSale, postSale } from "./postSale.js";
+import {
+    describeApprovalReasons,
+    describeArrival,
+    findCatalogueConflicts,
+} from "./saleConflicts.js";
+import { getSale, lockSale, presentSale } from "./saleQueries.js";
+
+// One round trip. The lock on the id comes first, so a concurrent repeat sees the stored sale.
+const loadSaleContext = async (tx, user, input) => {
+    const productIds = input.lines.map(line => line.productId);
+    const promotionIds = input.lines
+        .map(line => line.promotionId)
+        .filter(Boolean);
+    const [, storedSale, shift, products, promotions] = await Promise.all([
+        acquireAdvisoryLock(tx, input.id),
+        tx.queryRow(
+            prepareStatement(sql`select id from sales where id = ${input.id}`),
+        ),
+        lockShift(tx, user, input.shiftId),
+        tx.queryRows(
+            prepareStatement(sql`
+                select id, name, sku, unit, price, cost, tax_rate, archived
+                from products
+                where id = any (${productIds}) and org_id = ${user.orgId}`),
+        ),
+        findPromotions(tx, user, promotionIds),
+    ]);
+    return { isStored: Boolean(storedSale), shift, products, promotions };
+};
+
+const assertShiftAcceptsSale = (user, shift, input) => {
+    if (shift.branchId !== input.branchId) {
+        throw new RuleError(
+            "wrong_branch",
+            "That shift belongs to another branch.",
+        );
+    }
+    if (input.offline) {
+        return;
+    }
+    if (shift.userId !== user.id) {
+        throw createForbiddenError("You can only sell on your own shift.");
+    }
+    assertShiftOpen(shift);
+};
+
+// The till handed over the goods after the reply "waiting" or "rejected" was lost.
+const completeIfSoldOffline = async (tx, user, saleId) => {
+    const storedSale = await lockSale(tx, user, saleId);
+    if (["pending_approval", "rejected"].includes(storedSale.status)) {
+        await closeApprovalRequest(tx, storedSale.approval, {
+            status: "approved",
+            outcome: "sold_offline",
+            decidedBy: null,
+        });
+        const sale = await completeStoredSale(tx, user, storedSale, {
+            offline: true,
+        });
+        await flagSale(tx, sale, [
+            ...describeApprovalReasons(sale.approval, sale, user.currency),
+            ...describeArrival(sale, user),
+        ]);
+    }
+};
+
+const createSale = async (tx, user, input, context) => {
+    const { shift } = context;
+    const { currency, timeZone } = user;
+    assertShiftAcceptsSale(user, shift, input);
+
+    const cart = priceSaleInput(input, context);
+    const exceedsDiscountCap =
+        cart.exceedsDiscountCap &&
+        !hasPermission({ role: shift.userRole }, "sales.exceedDiscountCap");
+    if (exceedsDiscountCap && !input.offline && !input.requestApproval) {
+        throw new HttpError(403, "manager_required", DISCOUNT_CAP_MESSAGE);
+    }
+    const settlement = settleSaleInput(input, cart);
+    const customer = input.customerId
+        ? await lockSaleCustomer(tx, user, input.customerId, {
+              changesBalance: false,
+          })
+        : null;
+    const excess = {
+        amountOver: toMoney(
+            calculateAmountOverLimit(customer, settlement.payments),
+        ),
+        exceedsDiscountCap,
+    };
+    const approvalReasons = describeApprovalReasons(excess, cart, currency);
+    const needsApproval = approvalReasons.length > 0 && !input.offline;
+
+    const { saleRow, lineRows, sale } = buildSale({
+        input,
+        cart,
+        settlement,
+        shift,
+        customer,
+        needsApproval,
+        now: tx.now,
+        timeZone,
+    });
+    const conflicts = findCatalogueConflicts({
+        cart,
+        customer,
+        time: input.offline ? sale.createdAt : tx.now,
+        currency,
+    });
+    if (conflicts.length > 0 && !input.offline) {
+        throw new RuleError(conflicts[0].kind, conflicts[0].message);
+    }
+
+    await Promise.all([
+        insertRow(tx, "sales", saleRow),
+        insertRows(tx, "sale_lines", lineRows),
+    ]);
+    if (needsApproval) {
+        return {
+            ...sale,
+            approval: await requestApproval(tx, user, sale, {
+                ...excess,
+                reasons: approvalReasons,
+            }),
+        };
+    }
+    await postSale(tx, user, sale);
+    await flagSale(tx, sale, [
+        ...conflicts,
+        ...approvalReasons,
+        ...describeArrival(sale, user),
+    ]);
+    return sale;
+};
+
+/**
+ * Records a sale exactly once per id. Online, whatever breaks a rule is refused. Offline, the
+ * money has already changed hands, so the sale is recorded as charged and flagged.
+ */
+export const recordSale = async (tx, user, input) => {
+    const context = await loadSaleContext(tx, user, input);
+    if (!context.isStored) {
+        return {
+            record: presentSale(
+                user,
+                await createSale(tx, user, input, context),
+            ),
+            isNew: true,
+        };
+    }
+    if (input.offline) {
+        await completeIfSoldOffline(tx, user, input.id);
+    }
+    return { record: await getSale(tx, user, input.id), isNew: false };
+};

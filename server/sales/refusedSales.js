@@ -1,0 +1,29 @@
+import sql from "sql-template-tag";
+import { acquireAdvisoryLock } from "../database/statements.js";
+import { raiseFlags } from "../flags/flags.js";
+
+/** Hands the managers, whole and once, a sale that a till could not settle with the server. */
+export const reportRefusedSale = async (
+    tx,
+    user,
+    { id, branchId, total, reason, description, sale },
+) => {
+    await acquireAdvisoryLock(tx, id);
+    const storedFlag = await tx.queryRow(sql`
+        select id from flags where ref_id = ${id} and branch_id = ${branchId} and kind = 'sale_refused'`);
+    if (!storedFlag) {
+        await raiseFlags(
+            tx,
+            { orgId: user.orgId, branchId, userId: user.id, refId: id },
+            [
+                {
+                    kind: "sale_refused",
+                    amount: total,
+                    message: reason,
+                    details: { description, sale },
+                },
+            ],
+        );
+    }
+    return { record: { id }, isNew: !storedFlag };
+};

@@ -9,6 +9,7 @@ import {
     sumMoney,
     toMoney,
 } from "./money.js";
+import { hasPermission } from "./permissions.js";
 import { calculatePromotionDiscount } from "./promotions.js";
 
 export const CASHIER_DISCOUNT_CAP_PERCENT = 20;
@@ -105,12 +106,6 @@ export const priceCart = ({ lines, discount }) => {
     const cartShares = allocateAmount(cartDiscount, netAmounts);
 
     const subtotal = sumDecimals(lineAmounts.map(({ gross }) => gross));
-    if (subtotal.gt(MAX_MONEY)) {
-        throw new RuleError(
-            "total_too_large",
-            `A sale cannot be more than ${MAX_MONEY}.`,
-        );
-    }
 
     const pricedLines = lines.map((line, index) => {
         const { gross, promotionDiscount, net } = lineAmounts[index];
@@ -140,3 +135,16 @@ export const priceCart = ({ lines, discount }) => {
         ),
     };
 };
+
+export const assertStorableTotal = pricedCart => {
+    if (Big(pricedCart.subtotal).gt(MAX_MONEY)) {
+        throw new RuleError(
+            "total_too_large",
+            `A sale cannot be more than ${MAX_MONEY}.`,
+        );
+    }
+};
+
+export const needsDiscountApproval = (seller, pricedCart) =>
+    pricedCart.exceedsDiscountCap &&
+    !hasPermission(seller, "sales.exceedDiscountCap");

@@ -1,4 +1,4 @@
-/** What a live signal can be about. Each is also the first element of the app's query keys. */
+/** What a live signal can be about. */
 export const LIVE_TOPICS = [
     "catalogue",
     "customers",

@@ -54,3 +54,10 @@ export const branchChangesSchema = branchSchema
     .shape({ active: defineBoolean("Active") });
 
 export const deletionRequestSchema = object({ id: defineId("Request") });
+
+/** When editing a user, a blank password keeps the current one. */
+export const userEditFormSchema = userSchema.shape({
+    password: defineNewPassword("New password").transform(
+        password => password || undefined,
+    ),
+});

@@ -30,3 +30,8 @@ export const productQuerySchema = branchPageQuerySchema.shape({
 export const minimumStockSchema = object({
     minQuantity: requireField(defineQuantity("Minimum stock", "nonNegative")),
 });
+
+/** The product form also sets the active branch's minimum and, for a new product, its opening stock. */
+export const productFormSchema = productSchema
+    .concat(minimumStockSchema)
+    .shape({ openingStock: defineQuantity("Opening stock", "nonNegative") });

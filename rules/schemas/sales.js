@@ -20,12 +20,12 @@ import {
     requireField,
 } from "./fields.js";
 
-export const discountSchema = defineObject("Discount", {
+const discountSchema = defineObject("Discount", {
     kind: requireField(defineChoice("Discount kind", ["percent", "fixed"])),
     value: requireField(defineMoney("Discount")),
 }).nullable();
 
-export const saleLineSchema = defineObject("Line", {
+const saleLineSchema = defineObject("Line", {
     productId: requireField(defineId("Product")),
     qty: requireField(defineQuantity("Quantity")),
     unitPrice: requireField(defineMoney("Price")),
@@ -95,4 +95,25 @@ export const returnSchema = voidSchema.shape({
     lines: requireField(
         defineList("Lines", requireField(returnLineSchema), MAX_LINE_COUNT),
     ).min(1, "Choose at least one product to return."),
+});
+
+/** The till's discount form; a blank value means no discount. */
+export const discountFormSchema = object({
+    kind: discountSchema.fields.kind,
+    value: defineMoney("Discount"),
+});
+
+export const cartLineFormSchema = discountFormSchema.shape({
+    qty: saleLineSchema.fields.qty,
+});
+
+/** The return form lists every line of the sale; a blank quantity leaves the line out. */
+export const returnFormSchema = returnSchema.omit(["shiftId"]).shape({
+    lines: defineList(
+        "Lines",
+        returnLineSchema.shape({
+            qty: defineQuantity("Quantity", "nonNegative"),
+        }),
+        MAX_LINE_COUNT,
+    ),
 });

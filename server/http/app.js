@@ -15,7 +15,7 @@ const MAX_SOCKET_MESSAGE_BYTES = 1024;
 
 /** Builds the Fastify app. Each of `services` (db, settings, mailer, liveHub) becomes a request property. */
 export const buildApp = async services => {
-    const { settings } = services;
+    const { db, settings } = services;
     const app = Fastify({
         https: settings.tls,
         trustProxy: settings.trustProxy,
@@ -32,6 +32,8 @@ export const buildApp = async services => {
     app.setNotFoundHandler(() => requireRecord(null, "address"));
     app.addHook("onRequest", async (_request, reply) => {
         reply.header("cache-control", "no-store");
+        // Lets a till with a wrong clock date its offline sales correctly.
+        reply.header("x-server-time", db.now.getTime());
     });
 
     await app.register(helmet);

@@ -79,10 +79,8 @@ export const handleError = (error, request, reply) => {
         },
         "request failed",
     );
-    return reply
-        .code(500)
-        .send({
-            code: "server_error",
-            message: "The server had a problem. Please try again.",
-        });
+    return reply.code(500).send({
+        code: "server_error",
+        message: "The server had a problem. Please try again.",
+    });
 };

@@ -2,8 +2,11 @@ import sql from "sql-template-tag";
 import { calculateAmountOverLimit } from "../../rules/credit.js";
 import { RuleError } from "../../rules/errors.js";
 import { toMoney } from "../../rules/money.js";
-import { hasPermission } from "../../rules/permissions.js";
-import { DISCOUNT_CAP_MESSAGE } from "../../rules/pricing.js";
+import {
+    assertStorableTotal,
+    DISCOUNT_CAP_MESSAGE,
+    needsDiscountApproval,
+} from "../../rules/pricing.js";
 import {
     closeApprovalRequest,
     requestApproval,
@@ -91,9 +94,11 @@ const createSale = async (tx, user, input, context) => {
     assertShiftAcceptsSale(user, shift, input);
 
     const cart = priceSaleInput(input, context);
-    const exceedsDiscountCap =
-        cart.exceedsDiscountCap &&
-        !hasPermission({ role: shift.userRole }, "sales.exceedDiscountCap");
+    assertStorableTotal(cart);
+    const exceedsDiscountCap = needsDiscountApproval(
+        { role: shift.userRole },
+        cart,
+    );
     if (exceedsDiscountCap && !input.offline && !input.requestApproval) {
         throw new HttpError(403, "manager_required", DISCOUNT_CAP_MESSAGE);
     }

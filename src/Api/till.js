@@ -1,0 +1,8 @@
+/** The calls behind the local catalogue and the sale queue, on any client so that Node can run several tills. */
+export const createTillApi = client => ({
+    getCatalogueChanges: params => client.get("/catalogue/changes", { params }),
+    postSale: (sale, options) => client.post("/sales", sale, options),
+    getSale: saleId => client.get(`/sales/${saleId}`),
+    withdrawSale: saleId => client.post(`/sales/${saleId}/withdraw`, {}),
+    reportRefusedSale: report => client.post("/refused-sales", report),
+});

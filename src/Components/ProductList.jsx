@@ -1,0 +1,72 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { useCatalogue } from "../Hooks/useCatalogue.js";
+import CatalogueContent from "./CatalogueContent.jsx";
+import ProductRow from "./ProductRow.jsx";
+import RecordList from "./RecordList.jsx";
+import StateMessage from "./StateMessage.jsx";
+
+// FlashList lays out every item it is given, so results are handed over as the user scrolls.
+const INITIAL_ROW_COUNT = 40;
+const NO_MATCH = {
+    icon: "search",
+    title: "No products found",
+    message: "Try another name, SKU or barcode.",
+};
+
+/** The local catalogue's products that match the filter props. `empty` replaces the no-match state. */
+const ProductList = ({
+    text,
+    category,
+    lowOnly,
+    archived,
+    empty,
+    header,
+    getCartQty,
+    onSelect,
+}) => {
+    const catalogue = useCatalogue();
+    const listRef = useRef(null);
+    const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+    const { searchProducts } = catalogue;
+    const products = useMemo(
+        () =>
+            searchProducts({
+                text,
+                category,
+                lowOnly,
+                archived,
+                limit: rowCount,
+            }),
+        [searchProducts, text, category, lowOnly, archived, rowCount],
+    );
+    useEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+        setRowCount(INITIAL_ROW_COUNT);
+    }, [text, category, lowOnly, archived]);
+
+    return (
+        <CatalogueContent>
+            <RecordList
+                ref={listRef}
+                records={products}
+                header={header}
+                emptyState={
+                    <StateMessage {...(text || !empty ? NO_MATCH : empty)} />
+                }
+                onEndReached={() =>
+                    products.length === rowCount && setRowCount(rowCount * 2)
+                }
+                renderRecord={product => (
+                    <ProductRow
+                        product={product}
+                        stock={catalogue.getStock(product.id)}
+                        cartQty={getCartQty?.(product.id)}
+                        onSelect={onSelect}
+                    />
+                )}
+            />
+        </CatalogueContent>
+    );
+};
+
+export default ProductList;

@@ -1,0 +1,26 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useMemo, useSyncExternalStore } from "react";
+import { useRuntime } from "../Config/runtimeContext.js";
+import { applyQueuedSales } from "../Offline/checkout.js";
+
+const subscribeToNothing = () => () => {};
+
+// Screens under the till must not recompute 50,000 products after each sale.
+const useStoreWhileFocused = store =>
+    useSyncExternalStore(
+        useIsFocused() ? store.subscribe : subscribeToNothing,
+        store.getState,
+    );
+
+export const useQueueEntries = () =>
+    useStoreWhileFocused(useRuntime().saleQueue.store).entries;
+
+export const useCatalogueState = () =>
+    useStoreWhileFocused(useRuntime().catalogue.store);
+
+/** Returns the local catalogue's queries, allowing for queued sales. The object changes with the data. */
+export const useCatalogue = () => {
+    const { view } = useCatalogueState();
+    const entries = useQueueEntries();
+    return useMemo(() => applyQueuedSales(view, entries), [view, entries]);
+};

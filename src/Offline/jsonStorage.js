@@ -1,0 +1,62 @@
+import { createSerialExecutor } from "./concurrency.js";
+
+// SQLite on older Android versions takes at most 999 parameters in a statement.
+const MAX_KEYS_PER_CALL = 500;
+
+const splitKeys = keys =>
+    Array.from(
+        { length: Math.ceil(keys.length / MAX_KEYS_PER_CALL) },
+        (_, index) =>
+            keys.slice(
+                index * MAX_KEYS_PER_CALL,
+                (index + 1) * MAX_KEYS_PER_CALL,
+            ),
+    );
+
+/** Wraps an AsyncStorage instance with JSON values. Calls run in order, which AsyncStorage does not promise. */
+export const createJsonStorage = asyncStorage => {
+    const runSerially = createSerialExecutor();
+
+    const listKeys = async prefix =>
+        (await asyncStorage.getAllKeys())
+            .filter(key => key.startsWith(prefix))
+            .sort();
+
+    return {
+        readValue: key =>
+            runSerially(async () =>
+                JSON.parse(await asyncStorage.getItem(key)),
+            ),
+
+        /** Returns the values in key order. */
+        readByPrefix: prefix =>
+            runSerially(async () => {
+                const values = [];
+                for (const keys of splitKeys(await listKeys(prefix))) {
+                    const texts = await asyncStorage.getMany(keys);
+                    values.push(...keys.map(key => JSON.parse(texts[key])));
+                }
+                return values;
+            }),
+
+        /** Writes all of `valuesByKey` or none. */
+        writeValues: valuesByKey => {
+            const entries = Object.entries(valuesByKey).map(([key, value]) => [
+                key,
+                JSON.stringify(value),
+            ]);
+            return runSerially(() =>
+                asyncStorage.setMany(Object.fromEntries(entries)),
+            );
+        },
+
+        removeValue: key => runSerially(() => asyncStorage.removeMany([key])),
+
+        removeByPrefix: prefix =>
+            runSerially(async () => {
+                for (const keys of splitKeys(await listKeys(prefix))) {
+                    await asyncStorage.removeMany(keys);
+                }
+            }),
+    };
+};

@@ -1,0 +1,129 @@
+import { useNavigation, useNavigationState } from "@react-navigation/native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+    Card,
+    CountBubble,
+    Grid,
+    Icon,
+    Text,
+    Touchable,
+} from "../../Components/index.js";
+import { corners, fonts, sizes, space, tones } from "../../Config/theme.js";
+
+const TILES = [
+    { screen: "Till", label: "Sell", icon: "shopping-cart", tone: "brand" },
+    { screen: "Shift", label: "Shift", icon: "briefcase", tone: "success" },
+    { screen: "Products", label: "Products", icon: "package", tone: "violet" },
+    { screen: "Customers", label: "Customers", icon: "users", tone: "indigo" },
+    {
+        screen: "Orders",
+        label: "Orders",
+        icon: "truck",
+        tone: "rust",
+        countField: "incomingOrderCount",
+    },
+    { screen: "Deliveries", label: "Deliveries", icon: "truck", tone: "rust" },
+    { screen: "Reports", label: "Reports", icon: "bar-chart-2", tone: "teal" },
+    { screen: "Sales", label: "Sales", icon: "file-text", tone: "olive" },
+    { screen: "Promotions", label: "Promotions", icon: "tag", tone: "danger" },
+    {
+        screen: "Approvals",
+        label: "Approvals",
+        icon: "check-square",
+        tone: "warning",
+        countField: "pendingApprovalCount",
+    },
+    {
+        screen: "StockMovement",
+        label: "Stock movement",
+        icon: "repeat",
+        tone: "teal",
+    },
+    {
+        screen: "StockCount",
+        label: "Stock count",
+        icon: "clipboard",
+        tone: "success",
+    },
+    {
+        screen: "Flags",
+        label: "Needs attention",
+        icon: "flag",
+        tone: "danger",
+        countField: "openFlagCount",
+    },
+    {
+        screen: "Users",
+        label: "Users & roles",
+        icon: "user-check",
+        tone: "brand",
+    },
+    { screen: "Branches", label: "Branches", icon: "map-pin", tone: "violet" },
+];
+
+const LARGE_FONT_SCALE = 1.15;
+
+const ModuleTiles = ({ dashboard }) => {
+    const navigation = useNavigation();
+    const { fontScale } = useWindowDimensions();
+    // The navigator holds only the screens that the role may open.
+    const routeNames = useNavigationState(state => state.routeNames);
+    return (
+        <Card title="Quick actions">
+            <Grid columnCount={fontScale > LARGE_FONT_SCALE ? 2 : 3}>
+                {TILES.filter(({ screen }) => routeNames.includes(screen)).map(
+                    ({ screen, label, icon, tone, countField }) => (
+                        <Touchable
+                            key={screen}
+                            aria-label={label}
+                            style={[
+                                styles.tile,
+                                {
+                                    backgroundColor: tones[tone].tint,
+                                    borderColor: `${tones[tone].text}33`,
+                                },
+                            ]}
+                            onPress={() => navigation.navigate(screen)}
+                        >
+                            <View
+                                style={[
+                                    styles.icon,
+                                    {
+                                        backgroundColor: `${tones[tone].text}1F`,
+                                    },
+                                ]}
+                            >
+                                <Icon name={icon} tone={tone} size={22} />
+                            </View>
+                            <Text
+                                variant="tag"
+                                tone={tone}
+                                align="center"
+                                style={styles.label}
+                            >
+                                {label}
+                            </Text>
+                            <CountBubble count={dashboard[countField]} />
+                        </Touchable>
+                    ),
+                )}
+            </Grid>
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    tile: {
+        flexGrow: 1,
+        paddingVertical: sizes.cardGap,
+        paddingHorizontal: space.xs,
+        alignItems: "center",
+        gap: space.sm,
+        borderWidth: 1,
+        borderRadius: corners.card,
+    },
+    icon: { padding: 11, borderRadius: corners.card },
+    label: { fontFamily: fonts.semiBold },
+});
+
+export default ModuleTiles;

@@ -1,0 +1,7 @@
+import ShiftTransactions from "./ShiftTransactions.jsx";
+
+const ShiftTransactionsScreen = ({ route }) => (
+    <ShiftTransactions shift={route.params.shift} />
+);
+
+export default ShiftTransactionsScreen;

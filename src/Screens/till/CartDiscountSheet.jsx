@@ -1,0 +1,29 @@
+import { discountFormSchema } from "../../../rules/schemas/sales.js";
+import { FormSheet } from "../../Components/index.js";
+import { useTill } from "../../stores/cartStore.js";
+import DiscountFields from "./DiscountFields.jsx";
+import { getDiscountDefaults, toDiscount, useCartForm } from "./useCartForm.js";
+
+const CartDiscountSheet = ({ onClose }) => {
+    const form = useCartForm({
+        schema: discountFormSchema,
+        defaultValues: getDiscountDefaults(useTill().cart.discount),
+        applyValues: (cart, values) => ({
+            ...cart,
+            discount: toDiscount(values),
+        }),
+        onSuccess: onClose,
+    });
+    return (
+        <FormSheet
+            form={form}
+            title="Discount on the cart"
+            submitLabel="Apply"
+            onClose={onClose}
+        >
+            <DiscountFields form={form} autoFocus />
+        </FormSheet>
+    );
+};
+
+export default CartDiscountSheet;

@@ -1,0 +1,126 @@
+import Big from "big.js";
+import { useState } from "react";
+import { parseDecimalInput } from "../../../rules/decimalInput.js";
+import { RuleError } from "../../../rules/errors.js";
+import { getMaximum, sumDecimals, toMoney } from "../../../rules/money.js";
+import { PAYMENT_METHODS } from "../../../rules/payments.js";
+import { defineMoney } from "../../../rules/schemas/decimalFields.js";
+import { useRuntime } from "../../Config/runtimeContext.js";
+import { useAction } from "../../Hooks/useAction.js";
+import { useQuote } from "../../Hooks/useQuote.js";
+import { useSession } from "../../Hooks/useSession.js";
+import { prepareSale, reviewPayment } from "../../Offline/checkout.js";
+import { finishCart, renewCartId } from "../../stores/cartStore.js";
+import { getServerTime } from "../../stores/connectionStore.js";
+
+export const SPLIT = "split";
+
+const amountField = defineMoney("Amount");
+
+/** With one method the whole total goes on it, unless a cash amount was typed. */
+const buildTenders = ({ mode, amountTexts, total }) => {
+    const parseAmount = method =>
+        amountField.validateSync(amountTexts[method] ?? "");
+    if (mode === SPLIT) {
+        return PAYMENT_METHODS.map(method => ({
+            method,
+            amount: parseAmount(method),
+        })).filter(({ amount }) => amount);
+    }
+    return [{ method: mode, amount: parseAmount(mode) ?? total }];
+};
+
+/** The Payment screen's state. `review` holds the settlement, or the `error` that stops it. */
+export const usePayment = ({ onFinished }) => {
+    const { saleQueue } = useRuntime();
+    const { user, openShift } = useSession();
+    const { cart, customer, quote: currentQuote } = useQuote();
+    // The total that the customer was told must not change under the cashier's finger.
+    const [quote] = useState(currentQuote);
+    const [{ mode, amountTexts }, setInput] = useState({
+        mode: "cash",
+        amountTexts: {},
+    });
+
+    const reviewInput = () => {
+        try {
+            const tenders = buildTenders({
+                mode,
+                amountTexts,
+                total: quote.total,
+            });
+            return {
+                tenders,
+                ...reviewPayment({ quote, tenders, customer, user }),
+            };
+        } catch (error) {
+            return { error };
+        }
+    };
+    const review = reviewInput();
+
+    const submitSale = async () => {
+        if (!openShift) {
+            throw new RuleError(
+                "shift_closed",
+                "Your shift was closed. Go back and open a new one.",
+            );
+        }
+        try {
+            finishCart(
+                await saleQueue.submitSale(
+                    prepareSale({
+                        cart,
+                        quote,
+                        customer,
+                        user,
+                        tenders: review.tenders,
+                        shift: openShift,
+                        time: getServerTime(),
+                    }),
+                ),
+            );
+        } catch (error) {
+            // An unanswered request keeps its id in the queue until it has been withdrawn.
+            if (saleQueue.findEntry(cart.id)) {
+                renewCartId(cart.id);
+            }
+            throw error;
+        }
+    };
+    const confirmation = useAction(submitSale, {
+        onSuccess: onFinished,
+        showsErrorInline: true,
+        isReadOnly: true,
+    });
+
+    const setAmountText = (method, text) =>
+        setInput({ mode, amountTexts: { ...amountTexts, [method]: text } });
+
+    const fillRemainder = method => {
+        const otherAmounts = PAYMENT_METHODS.filter(
+            other => other !== method,
+        ).map(other => parseDecimalInput(amountTexts[other] ?? "") ?? 0);
+        setAmountText(
+            method,
+            toMoney(
+                getMaximum(
+                    Big(quote.total).minus(sumDecimals(otherAmounts)),
+                    0,
+                ),
+            ),
+        );
+    };
+
+    return {
+        quote,
+        customer,
+        mode,
+        amountTexts,
+        review,
+        confirmation,
+        setAmountText,
+        fillRemainder,
+        setMode: nextMode => setInput({ mode: nextMode, amountTexts: {} }),
+    };
+};

@@ -1,0 +1,2 @@
+export const createDomElement = (tagName, properties) =>
+    Object.assign(document.createElement(tagName), properties);

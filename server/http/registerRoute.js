@@ -31,10 +31,7 @@ const validateInput = (schema, input) => {
             `The body must be a JSON object at most ${MAX_JSON_DEPTH} levels deep.`,
         );
     }
-    return schema.validateSync(input, {
-        stripUnknown: true,
-        disableStackTrace: true,
-    });
+    return schema.validateSync(input, { stripUnknown: true });
 };
 
 const compileValidator =

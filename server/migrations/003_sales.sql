@@ -82,6 +82,13 @@ create table sale_lines (
 );
 create index on sale_lines (sale_id);
 
+-- Ids of sales that a till did not make. A delayed copy of such a request must not record one.
+create table abandoned_sales (
+    id uuid not null,
+    branch_id uuid not null references branches,
+    primary key (id, branch_id)
+);
+
 create table returns (
     id uuid primary key,
     sale_id uuid not null references sales,

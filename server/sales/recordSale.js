@@ -36,10 +36,14 @@ const loadSaleContext = async (tx, user, input) => {
     const promotionIds = input.lines
         .map(line => line.promotionId)
         .filter(Boolean);
-    const [, storedSale, shift, products, promotions] = await Promise.all([
+    const [, idState, shift, products, promotions] = await Promise.all([
         acquireAdvisoryLock(tx, input.id),
         tx.queryRow(
-            prepareStatement(sql`select id from sales where id = ${input.id}`),
+            prepareStatement(sql`
+                select exists (select from sales where id = ${input.id}) as is_stored,
+                    exists (
+                        select from abandoned_sales where id = ${input.id} and branch_id = ${input.branchId}
+                    ) as is_abandoned`),
         ),
         lockShift(tx, user, input.shiftId),
         tx.queryRows(
@@ -50,7 +54,7 @@ const loadSaleContext = async (tx, user, input) => {
         ),
         findPromotions(tx, user, promotionIds),
     ]);
-    return { isStored: Boolean(storedSale), shift, products, promotions };
+    return { ...idState, shift, products, promotions };
 };
 
 const assertShiftAcceptsSale = (user, shift, input) => {
@@ -92,6 +96,12 @@ const createSale = async (tx, user, input, context) => {
     const { shift } = context;
     const { currency, timeZone } = user;
     assertShiftAcceptsSale(user, shift, input);
+    if (context.isAbandoned && !input.offline) {
+        throw new RuleError(
+            "sale_abandoned",
+            "This sale was not made. Please try again.",
+        );
+    }
 
     const cart = priceSaleInput(input, context);
     assertStorableTotal(cart);

@@ -14,6 +14,7 @@ import {
     handleQuery,
     handleRecordOnce,
 } from "../http/handlers.js";
+import { abandonSale } from "./abandonedSales.js";
 import { recordSale } from "./recordSale.js";
 import { reportRefusedSale } from "./refusedSales.js";
 import { createReturn, getReturn } from "./returns.js";
@@ -85,5 +86,13 @@ export const saleRoutes = [
         permission: "sales.create",
         body: refusedSaleSchema,
         handler: handleRecordOnce(reportRefusedSale),
+    },
+    {
+        method: "POST",
+        url: "/abandoned-sales",
+        summary: "Refuse any delayed request for a sale that was not made",
+        permission: "sales.create",
+        body: refusedSaleSchema.pick(["id", "branchId"]),
+        handler: handleRecordOnce(abandonSale),
     },
 ];

@@ -4,5 +4,7 @@ export const createTillApi = client => ({
     postSale: (sale, options) => client.post("/sales", sale, options),
     getSale: saleId => client.get(`/sales/${saleId}`),
     withdrawSale: saleId => client.post(`/sales/${saleId}/withdraw`, {}),
+    abandonSale: ({ id, branchId }) =>
+        client.post("/abandoned-sales", { id, branchId }),
     reportRefusedSale: report => client.post("/refused-sales", report),
 });

@@ -17,7 +17,7 @@ import { canSendEntry } from "../../Offline/saleQueue.js";
 
 const STATE_BADGES = {
     waiting: { label: "Waiting to send", tone: "warning" },
-    unanswered: { label: "Approval request to withdraw", tone: "muted" },
+    unanswered: { label: "Not made, to be withdrawn", tone: "muted" },
     refused: { label: "Set aside", tone: "danger" },
     reported: { label: "Set aside and reported to managers", tone: "danger" },
 };

@@ -22,7 +22,7 @@ import { storage } from "./storage.js";
 import { createWebSocketNotifier } from "./webSocketNotifier.js";
 
 /** The phone's implementations of the interfaces in docs/architecture.md. */
-export const services = {
+export const createPhoneServices = () => ({
     appVersion: getVersion(),
     server: { defaultUrl: null, requiresHttps: true },
     storage,
@@ -43,4 +43,4 @@ export const services = {
         Platform.OS === "android"
             ? createAndroidDayPicker(DateTimePickerAndroid)
             : createIosDayPicker(DateTimePicker),
-};
+});

@@ -1,3 +1,6 @@
+// West of Greenwich, so that code which confuses UTC with local days fails a test.
+process.env.TZ = "America/Mexico_City";
+
 const defineProject = platform => ({
     displayName: platform,
     preset: "@react-native/jest-preset",

@@ -5,6 +5,7 @@ import { customerRoutes } from "./customers/routes.js";
 import { flagRoutes } from "./flags/routes.js";
 import { homeRoutes } from "./home/routes.js";
 import { systemRoutes } from "./http/systemRoutes.js";
+import { importRoutes } from "./imports/routes.js";
 import { liveRoutes } from "./live/routes.js";
 import { notificationRoutes } from "./notifications/routes.js";
 import { orderRoutes } from "./orders/routes.js";
@@ -31,6 +32,7 @@ export const routes = [
     ...customerRoutes,
     ...orderRoutes,
     ...reportRoutes,
+    ...importRoutes,
     ...flagRoutes,
     ...notificationRoutes,
     ...liveRoutes,

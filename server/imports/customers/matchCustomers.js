@@ -1,0 +1,81 @@
+import { splitSearchTerms } from "../../../rules/text.js";
+
+// From the surest match to the loosest.
+const MATCH_KEYS = [
+    ["name", "phone", "taxId"],
+    ["taxId"],
+    ["name", "taxId"],
+    ["name", "phone"],
+    ["name"],
+];
+
+/** What tells customers apart, without the differences of letter case, accents and punctuation. */
+export const buildIdentity = ({ name, phone, taxId }) => ({
+    name: splitSearchTerms(name).join(" "),
+    phone: phone?.replace(/\D/g, "").replace(/^0+/, "") ?? "",
+    taxId: taxId?.replace(/[^\p{L}\d]/gu, "").toLowerCase() ?? "",
+});
+
+const groupByKey = (items, keyFields) => {
+    const groups = new Map();
+    for (const item of items) {
+        const parts = keyFields.map(field => item.identity[field]);
+        if (parts.some(Boolean)) {
+            const key = parts.join("\n");
+            const group = groups.get(key) ?? [];
+            group.push(item);
+            groups.set(key, group);
+        }
+    }
+    return groups;
+};
+
+const differsIn = (field, left, right) =>
+    Boolean(left[field] && right[field]) && left[field] !== right[field];
+
+/** A tax ID settles who someone is; without one on both sides, the phones must not differ. */
+const isCompatible = ({ identity: left }, { identity: right }) =>
+    left.taxId && right.taxId
+        ? left.taxId === right.taxId
+        : !differsIn("phone", left, right);
+
+/**
+ * Pairs `rows` with `storedCustomers`, which each have an `identity`, where a key points to one of
+ * each. Returns the pairs by row, and the unpaired rows that may or may not be a stored namesake.
+ */
+export const matchCustomers = (rows, storedCustomers) => {
+    const customersByRow = new Map();
+    const unpairedRows = new Set(rows);
+    const unpairedCustomers = new Set(storedCustomers);
+    for (const keyFields of MATCH_KEYS) {
+        const rowGroups = groupByKey(unpairedRows, keyFields);
+        for (const [key, customers] of groupByKey(
+            unpairedCustomers,
+            keyFields,
+        )) {
+            const candidates = rowGroups.get(key) ?? [];
+            if (
+                customers.length === 1 &&
+                candidates.length === 1 &&
+                isCompatible(candidates[0], customers[0])
+            ) {
+                customersByRow.set(candidates[0], customers[0]);
+                unpairedRows.delete(candidates[0]);
+                unpairedCustomers.delete(customers[0]);
+            }
+        }
+    }
+
+    const namesakes = groupByKey(unpairedCustomers, ["name"]);
+    const doubtfulRows = new Set(
+        [...unpairedRows].filter(({ identity }) =>
+            namesakes
+                .get(identity.name)
+                ?.some(
+                    customer =>
+                        !differsIn("taxId", identity, customer.identity),
+                ),
+        ),
+    );
+    return { customersByRow, doubtfulRows };
+};

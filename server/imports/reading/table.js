@@ -1,0 +1,91 @@
+import { formatCount } from "../../../rules/format.js";
+import { MAX_IMPORT_ROW_COUNT } from "../../../rules/imports.js";
+import { createTooLargeError, createUnreadableError } from "../errors.js";
+import { shortenText } from "../problemLog.js";
+import { isFilled } from "./cells.js";
+import { readCsvRows } from "./csvFile.js";
+import {
+    findHeaderIndex,
+    HEADER_SEARCH_ROW_COUNT,
+    MAX_COLUMN_COUNT,
+} from "./headerRow.js";
+import { MAX_HEADER_LENGTH } from "./headers.js";
+import { isWorkbook, readWorkbookRows } from "./workbookFile.js";
+
+const assertWithinLimit = (count, limit, noun) => {
+    if (count > limit) {
+        throw createTooLargeError(
+            `A file can have at most ${formatCount(limit, noun)}. Split it and import each part.`,
+        );
+    }
+};
+
+const readFilledRows = async (bytes, job) => {
+    const rows = [];
+    const collectRow = (cells, rowNumber) => {
+        const width = cells.findLastIndex(isFilled) + 1;
+        if (width > 0) {
+            rows.push({ rowNumber, cells, width });
+            assertWithinLimit(width, MAX_COLUMN_COUNT, "column");
+            assertWithinLimit(
+                rows.length - HEADER_SEARCH_ROW_COUNT,
+                MAX_IMPORT_ROW_COUNT,
+                "row",
+            );
+        }
+    };
+    if (isWorkbook(bytes)) {
+        await readWorkbookRows(bytes, collectRow);
+    } else if (bytes.length > 0) {
+        readCsvRows(bytes, job, collectRow);
+    }
+    return rows;
+};
+
+/** Gives each column that has a header or a value a unique header, and its first value as an example. */
+const describeColumns = (headerCells, rows) => {
+    const columns = [];
+    headerCells.slice(0, MAX_COLUMN_COUNT).forEach((cell, index) => {
+        const example = rows.find(({ cells }) => isFilled(cells[index]))?.cells[
+            index
+        ];
+        const title =
+            String(cell).slice(0, MAX_HEADER_LENGTH) || `Column ${index + 1}`;
+        const isRepeated = columns.some(({ header }) => header === title);
+        if (isFilled(cell) || isFilled(example)) {
+            columns.push({
+                index,
+                header: isRepeated ? `${title} (column ${index + 1})` : title,
+                example: shortenText(String(example ?? "")),
+            });
+        }
+    });
+    return columns;
+};
+
+/** Reads a CSV or XLSX file as `{columns, rows, width}`, without its titles and blank rows. */
+export const readTable = async (bytes, job) => {
+    const filledRows = await readFilledRows(bytes, job);
+    if (filledRows.length === 0) {
+        throw createUnreadableError(
+            "This file is empty. In a workbook, the data must be on the first sheet.",
+        );
+    }
+    const headerIndex = findHeaderIndex(filledRows, job);
+    const headerCells =
+        filledRows[headerIndex]?.cells ??
+        Array(
+            filledRows.reduce((widest, row) => Math.max(widest, row.width), 0),
+        ).fill("");
+    const isHeaderRepeat = ({ cells }) =>
+        headerCells.every((cell, index) => cell === cells[index]);
+    const rows = filledRows
+        .slice(headerIndex + 1)
+        .filter(row => !isHeaderRepeat(row));
+    assertWithinLimit(rows.length, MAX_IMPORT_ROW_COUNT, "row");
+    return {
+        columns: describeColumns(headerCells, rows),
+        rows,
+        width: headerCells.length,
+    };
+};

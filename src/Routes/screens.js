@@ -17,6 +17,7 @@ import FlagsScreen from "../Screens/flags/FlagsScreen.jsx";
 import HomeScreen from "../Screens/home/HomeScreen.jsx";
 import NotificationsScreen from "../Screens/home/NotificationsScreen.jsx";
 import UpdateRequiredScreen from "../Screens/home/UpdateRequiredScreen.jsx";
+import ImportScreen from "../Screens/imports/ImportScreen.jsx";
 import DeliveriesScreen from "../Screens/orders/DeliveriesScreen.jsx";
 import OrderDetailScreen from "../Screens/orders/OrderDetailScreen.jsx";
 import OrderFormScreen from "../Screens/orders/OrderFormScreen.jsx";
@@ -73,6 +74,7 @@ const SCREENS_BY_PERMISSION = {
         ProductDetail: ProductDetailScreen,
     },
     "products.manage": { ProductForm: ProductFormScreen },
+    "data.import": { Import: ImportScreen },
     "stock.move": {
         StockMovement: StockMovementScreen,
         StockCount: StockCountScreen,

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { ChipGroup, Screen, SearchField } from "../../Components/index.js";
+import { useImportEntry } from "../imports/useImportEntry.jsx";
 import CustomerList from "./CustomerList.jsx";
 
 const FILTER_OPTIONS = [
@@ -15,16 +16,19 @@ const NONE_ARCHIVED = {
 const CustomersScreen = ({ navigation }) => {
     const [text, setText] = useState("");
     const [archived, setArchived] = useState(false);
+    const { importAction, importButton } = useImportEntry("customers");
     const addCustomer = () => navigation.navigate("CustomerForm", {});
     const noCustomers = {
         icon: "users",
         title: "No customers yet",
         message: "Add the people and businesses who buy on account.",
         action: { label: "Add the first customer", onPress: addCustomer },
+        children: importButton,
     };
     return (
         <Screen
             title="Customers"
+            actions={[importAction]}
             hasList
             addAction={{ label: "New customer", onPress: addCustomer }}
             toolbar={

@@ -9,6 +9,8 @@ import {
 import { useCatalogue } from "../../Hooks/useCatalogue.js";
 import { useProductSearch } from "../../Hooks/useProductSearch.js";
 import { useSession } from "../../Hooks/useSession.js";
+import { useShareCsv } from "../../Hooks/useSharing.js";
+import { useImportEntry } from "../imports/useImportEntry.jsx";
 import SuggestOrdersButton from "../orders/SuggestOrdersButton.jsx";
 
 const STATUS_FILTERS = {
@@ -34,7 +36,9 @@ const STATUS_FILTERS = {
 const CATEGORY_PREFIX = "category:";
 
 const ProductsScreen = ({ navigation, route }) => {
-    const { hasPermission } = useSession();
+    const { hasPermission, activeBranchId } = useSession();
+    const { importAction, importButton } = useImportEntry("products");
+    const shareCsv = useShareCsv("products", { branchId: activeBranchId });
     const catalogue = useCatalogue();
     const search = useProductSearch();
     const [filter, setFilter] = useState(route.params?.filter ?? "all");
@@ -74,10 +78,18 @@ const ProductsScreen = ({ navigation, route }) => {
             label: "Add the first product",
             onPress: addProduct,
         },
+        children: importButton,
+    };
+    const exportAction = hasPermission("data.export") && {
+        icon: "download",
+        label: "Export products",
+        disabled: shareCsv.isPending,
+        onPress: shareCsv.run,
     };
     return (
         <Screen
             title="Products"
+            actions={[importAction, exportAction]}
             hasList
             addAction={
                 canManage &&

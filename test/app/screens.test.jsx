@@ -105,6 +105,10 @@ const SCREEN_CASES = {
         buttons: ["Products", "Green tea", "Edit product"],
         expected: ["Archive product"],
     },
+    Import: {
+        buttons: ["Products", "Import products", "Choose a file"],
+        expected: ["Oat milk", "Import 1 product"],
+    },
     StockMovement: {
         buttons: ["Products", "Green tea", "Record a movement"],
         expected: ["8 in stock"],

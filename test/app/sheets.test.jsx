@@ -11,6 +11,7 @@ import { pressButtons, renderApp } from "./support/renderApp.jsx";
 import { SIGNED_OUT_SESSION } from "./support/sessionStorage.js";
 
 const FILL_CART = ["Sell", "Green tea"];
+const PREVIEW_IMPORT = ["Products", "Import products", "Choose a file"];
 
 /** How to open each sheet, by component name, and a text that it shows. */
 const SHEET_CASES = {
@@ -35,6 +36,10 @@ const SHEET_CASES = {
     ClearCartDialog: {
         buttons: [...FILL_CART, "Clear cart"],
         expected: "Clear the cart?",
+    },
+    ColumnSheet: {
+        buttons: [...PREVIEW_IMPORT, "Price"],
+        expected: "Price column",
     },
     ConfirmDialog: {
         buttons: ["Settings", "Request data deletion"],
@@ -105,6 +110,14 @@ test.each(Object.keys(SHEET_CASES))("%s opens", async name => {
     expect(
         await within(sheet).findByText(SHEET_CASES[name].expected),
     ).toBeOnTheScreen();
+});
+
+test("an import's list of problems opens", async () => {
+    await renderApp();
+
+    await pressButtons(...PREVIEW_IMPORT, "See all 4");
+
+    expect(await screen.findByText("Row 6 · Retail")).toBeOnTheScreen();
 });
 
 test("the system's back request closes a sheet and keeps its screen", async () => {

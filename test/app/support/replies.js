@@ -103,6 +103,27 @@ export const DEFAULT_REPLIES = {
     }),
     "GET /counts/draft": count,
     [`GET /counts/${count.id}`]: count,
+    "POST /imports/products": {
+        columns: { name: "Item", price: "Retail" },
+        fileColumns: [
+            { header: "Item", example: "Oat milk" },
+            { header: "Retail", example: "2.50" },
+        ],
+        samples: [{ sku: "OAT-1", name: "Oat milk", price: "2.50" }],
+        questions: [],
+        notices: [],
+        created: 1,
+        updated: 0,
+        unchanged: 0,
+        skipped: 4,
+        problemCount: 4,
+        problems: [3, 4, 5, 6].map(row => ({
+            row,
+            column: "Retail",
+            message: "Enter a price.",
+            skipped: true,
+        })),
+    },
     "GET /promotions": buildList(promotion),
 
     "GET /shifts": buildList(openShift),

@@ -17,6 +17,7 @@ const CountBubble = ({ count }) =>
 const styles = StyleSheet.create({
     bubble: {
         position: "absolute",
+        pointerEvents: "none",
         top: 3,
         right: 3,
         minWidth: 18,

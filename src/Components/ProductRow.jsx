@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { formatQuantity } from "../../rules/format.js";
-import { joinDetails } from "../Config/labels.js";
+import { formatQuantityWithUnit, joinDetails } from "../Config/labels.js";
 import { useSession } from "../Hooks/useSession.js";
 import ListRow from "./ListRow.jsx";
 
@@ -16,7 +16,7 @@ const ProductRow = ({ product, stock, cartQty, onSelect }) => {
             title={product.name}
             details={joinDetails(product.sku, formatMoney(product.price))}
             badge={cartBadge ?? (stock.low && !product.archived && LOW_BADGE)}
-            value={formatQuantity(stock.quantity)}
+            value={formatQuantityWithUnit(stock.quantity, product.unit)}
             valueTone={stock.low ? "warning" : "success"}
             valueDetails="in stock"
             onPress={() => onSelect(product)}

@@ -2,7 +2,7 @@ import { join } from "node:path";
 import { BROWSER_BUILD_DIRECTORY } from "../../dev/viteConfig.js";
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
-const ACTION_TIMEOUT_MS = 30_000;
+const ACTION_TIMEOUT_MS = 20_000;
 // Chromium itself logs refused and failed requests.
 const NETWORK_MESSAGE = /Failed to load resource|WebSocket connection/;
 
@@ -60,6 +60,16 @@ export const createDevice = async (
         findText,
         tap,
         fill,
+        tapEach: async (...names) => {
+            for (const name of names) {
+                await tap(name);
+            }
+        },
+        fillEach: async textsByLabel => {
+            for (const [label, text] of Object.entries(textsByLabel)) {
+                await fill(label, text);
+            }
+        },
         choose: (name, role = "radio") => findControl(name, role).click(),
         waitForText: text => findText(text).first().waitFor(),
         waitForNoText: text =>

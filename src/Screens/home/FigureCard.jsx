@@ -10,7 +10,7 @@ const FigureCard = ({ icon, colors, value, label, onPress }) => {
     return (
         <Card
             isCentered
-            aria-label={`${label}: ${value}`}
+            aria-label={`${value} ${label}`}
             style={styles.card}
             onPress={onPress}
         >

@@ -1,14 +1,7 @@
 import { useNavigation, useNavigationState } from "@react-navigation/native";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import {
-    Card,
-    CountBubble,
-    Grid,
-    Icon,
-    Text,
-    Touchable,
-} from "../../Components/index.js";
-import { corners, fonts, sizes, space, tones } from "../../Config/theme.js";
+import { useWindowDimensions } from "react-native";
+import { Card, Grid } from "../../Components/index.js";
+import ModuleTile from "./ModuleTile.jsx";
 
 const TILES = [
     { screen: "Till", label: "Sell", icon: "shopping-cart", tone: "brand" },
@@ -72,58 +65,18 @@ const ModuleTiles = ({ dashboard }) => {
         <Card title="Quick actions">
             <Grid columnCount={fontScale > LARGE_FONT_SCALE ? 2 : 3}>
                 {TILES.filter(({ screen }) => routeNames.includes(screen)).map(
-                    ({ screen, label, icon, tone, countField }) => (
-                        <Touchable
+                    ({ screen, countField, ...tile }) => (
+                        <ModuleTile
                             key={screen}
-                            aria-label={label}
-                            style={[
-                                styles.tile,
-                                {
-                                    backgroundColor: tones[tone].tint,
-                                    borderColor: `${tones[tone].text}33`,
-                                },
-                            ]}
+                            {...tile}
+                            count={dashboard[countField]}
                             onPress={() => navigation.navigate(screen)}
-                        >
-                            <View
-                                style={[
-                                    styles.icon,
-                                    {
-                                        backgroundColor: `${tones[tone].text}1F`,
-                                    },
-                                ]}
-                            >
-                                <Icon name={icon} tone={tone} size={22} />
-                            </View>
-                            <Text
-                                variant="tag"
-                                tone={tone}
-                                align="center"
-                                style={styles.label}
-                            >
-                                {label}
-                            </Text>
-                            <CountBubble count={dashboard[countField]} />
-                        </Touchable>
+                        />
                     ),
                 )}
             </Grid>
         </Card>
     );
 };
-
-const styles = StyleSheet.create({
-    tile: {
-        flexGrow: 1,
-        paddingVertical: sizes.cardGap,
-        paddingHorizontal: space.xs,
-        alignItems: "center",
-        gap: space.sm,
-        borderWidth: 1,
-        borderRadius: corners.card,
-    },
-    icon: { padding: 11, borderRadius: corners.card },
-    label: { fontFamily: fonts.semiBold },
-});
 
 export default ModuleTiles;

@@ -18,11 +18,8 @@ const OrderList = ({ params, empty }) => {
     });
     const renderOrder = order => (
         <ListRow
-            title={`${getOrderTitle(order)}: ${describeOrderRoute(order)}`}
-            details={joinDetails(
-                formatCount(order.lineCount, "product"),
-                formatRecentTime(order.createdAt),
-            )}
+            title={getOrderTitle(order)}
+            details={`${describeOrderRoute(order)}\n${joinDetails(formatCount(order.lineCount, "product"), formatRecentTime(order.createdAt))}`}
             onPress={() =>
                 navigation.navigate("OrderDetail", { orderId: order.id })
             }

@@ -70,7 +70,7 @@ const SalesChart = ({ items, filter }) => {
                 onResponderGrant={selectBar}
                 onResponderMove={selectBar}
             >
-                <Svg width={width} height={HEIGHT}>
+                <Svg width={width} height={HEIGHT} aria-hidden>
                     {[0, maxValue / 2, maxValue].map(value => (
                         <G key={value}>
                             <Line

@@ -32,7 +32,7 @@ const CartLineRow = ({
     return (
         <Card style={styles.card}>
             <Touchable
-                aria-label={`Edit ${product.name}`}
+                accessibilityHint="Edits the quantity and discount"
                 style={styles.description}
                 onPress={editLine}
             >

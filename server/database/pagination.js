@@ -13,10 +13,14 @@ const parseCursor = cursor => {
     }
 };
 
-/** Decodes a cursor into its array of `valueCount` values. */
+/** Decodes a cursor into its array of `valueCount` scalar values. */
 export const decodeCursor = (cursor, valueCount) => {
     const position = parseCursor(cursor);
-    if (!Array.isArray(position) || position.length !== valueCount) {
+    if (
+        !Array.isArray(position) ||
+        position.length !== valueCount ||
+        position.some(value => value instanceof Object)
+    ) {
         throw new HttpError(
             400,
             "invalid_cursor",

@@ -21,6 +21,7 @@ export const buildApp = async services => {
         trustProxy: settings.trustProxy,
         bodyLimit: MAX_JSON_BYTES,
         requestTimeout: REQUEST_TIMEOUT_MS,
+        frameworkErrors: handleError,
         logger: { level: settings.logLevel },
     });
     for (const [name, service] of Object.entries(services)) {

@@ -1,6 +1,6 @@
 import { ValidationError } from "yup";
 import { RuleError } from "../../rules/errors.js";
-import { HttpError } from "./errors.js";
+import { createUnreadableValueError, HttpError } from "./errors.js";
 
 const UNIQUE_VIOLATION = "23505";
 const NUMERIC_OUT_OF_RANGE = "22003";
@@ -40,11 +40,7 @@ const convertToRefusal = error => {
         );
     }
     if (DATA_EXCEPTION_CLASS.test(error.code)) {
-        return new HttpError(
-            400,
-            "invalid_input",
-            "A value in the request could not be read.",
-        );
+        return createUnreadableValueError();
     }
     if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") {
         return new HttpError(

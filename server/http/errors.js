@@ -12,6 +12,13 @@ export const createForbiddenError = (
     message = "You do not have permission to do this.",
 ) => new HttpError(403, "forbidden", message);
 
+export const createUnreadableValueError = () =>
+    new HttpError(
+        400,
+        "invalid_input",
+        "A value in the request could not be read.",
+    );
+
 /** Returns `record`, or refuses with a 404 that names `recordName`. */
 export const requireRecord = (record, recordName) => {
     if (!record) {

@@ -6,7 +6,11 @@ import {
     assertOrganizationBranch,
     assertPermission,
 } from "./access.js";
-import { HttpError, requireRecord } from "./errors.js";
+import {
+    createUnreadableValueError,
+    HttpError,
+    requireRecord,
+} from "./errors.js";
 
 const MAX_JSON_DEPTH = 8;
 const idField = defineId("Id");
@@ -40,7 +44,13 @@ const compileValidator =
         try {
             return { value: validateInput(schema, input ?? {}) };
         } catch (error) {
-            return { error };
+            // yup throws a TypeError on a key that Object.prototype has, such as "toString".
+            return {
+                error:
+                    error instanceof TypeError
+                        ? createUnreadableValueError()
+                        : error,
+            };
         }
     };
 

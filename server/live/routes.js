@@ -1,3 +1,5 @@
+import { HttpError } from "../http/errors.js";
+
 export const liveRoutes = [
     {
         method: "GET",
@@ -5,7 +7,15 @@ export const liveRoutes = [
         summary:
             "WebSocket that names topics with news; send the token as the first message",
         permission: "public",
-        options: { websocket: true },
-        handler: (socket, { liveHub }) => liveHub.acceptSocket(socket),
+        options: {
+            wsHandler: (socket, { liveHub }) => liveHub.acceptSocket(socket),
+        },
+        handler: () => {
+            throw new HttpError(
+                400,
+                "invalid_request",
+                "This address needs a WebSocket.",
+            );
+        },
     },
 ];

@@ -1,8 +1,10 @@
 import Sheet from "./Sheet.jsx";
 import SubmitButton from "./SubmitButton.jsx";
 
+/** `focusField` is focused once the sheet is shown: in an Android modal, autoFocus raises no keyboard. */
 const FormSheet = ({
     form,
+    focusField,
     submitLabel,
     submitVariant,
     secondaryAction,
@@ -10,6 +12,7 @@ const FormSheet = ({
 }) => (
     <Sheet
         {...props}
+        onShow={() => focusField && form.setFocus(focusField)}
         hasInput={form.isDirty}
         footer={
             <>

@@ -16,6 +16,7 @@ const Notice = ({ message, title, tone = "danger", accessory, children }) =>
     message ? (
         <View
             role="alert"
+            aria-live="polite"
             style={[styles.notice, { backgroundColor: tones[tone].tint }]}
         >
             <Row>

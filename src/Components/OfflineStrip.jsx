@@ -27,12 +27,7 @@ const OfflineStrip = () => {
                 tone="warning"
                 size={16}
             />
-            <Text
-                variant="tag"
-                tone="warning"
-                aria-live="polite"
-                style={styles.text}
-            >
+            <Text variant="tag" tone="warning" style={styles.text}>
                 {joinDetails(
                     !isOnline && "Offline",
                     waitingCount > 0 &&
@@ -45,13 +40,16 @@ const OfflineStrip = () => {
     );
     return entries.length > 0 ? (
         <Touchable
+            aria-live="polite"
             style={[styles.strip, styles.touchable]}
             onPress={() => navigation.navigate("UnsentSales")}
         >
             {content}
         </Touchable>
     ) : (
-        <View style={styles.strip}>{content}</View>
+        <View aria-live="polite" style={styles.strip}>
+            {content}
+        </View>
     );
 };
 

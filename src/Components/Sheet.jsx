@@ -1,11 +1,9 @@
-import {
-    ScrollView,
-    StyleSheet,
-    useWindowDimensions,
-    View,
-} from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import Modal from "react-native-modal";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+    useSafeAreaFrame,
+    useSafeAreaInsets,
+} from "react-native-safe-area-context";
 import {
     corners,
     palette,
@@ -17,6 +15,7 @@ import IconButton from "./IconButton.jsx";
 import KeyboardAvoider from "./KeyboardAvoider.jsx";
 import Row from "./Row.jsx";
 import Text from "./Text.jsx";
+import ToastHost from "./ToastHost.jsx";
 
 const ANIMATION_MS = 180;
 
@@ -26,6 +25,7 @@ const ANIMATION_MS = 180;
  */
 const Sheet = ({
     title,
+    onShow,
     onClose,
     footer,
     isDialog,
@@ -34,7 +34,8 @@ const Sheet = ({
     children,
 }) => {
     const { top, bottom } = useSafeAreaInsets();
-    const { width, height } = useWindowDimensions();
+    // Before Android 15 the window's dimensions exclude the system bars.
+    const { width, height } = useSafeAreaFrame();
     return (
         <Modal
             isVisible
@@ -46,6 +47,7 @@ const Sheet = ({
             deviceHeight={height}
             statusBarTranslucent
             navigationBarTranslucent
+            onModalShow={onShow}
             onBackButtonPress={onClose}
             onBackdropPress={() => hasInput || onClose()}
             style={styles.modal}
@@ -92,6 +94,7 @@ const Sheet = ({
                     {footer && <View style={styles.content}>{footer}</View>}
                 </View>
             </KeyboardAvoider>
+            <ToastHost />
         </Modal>
     );
 };

@@ -18,6 +18,7 @@ const BranchSheet = ({ branch, onClose }) => {
     return (
         <FormSheet
             form={form}
+            focusField="name"
             title={branch.id ? "Edit branch" : "New branch"}
             submitLabel="Save branch"
             onClose={onClose}
@@ -27,7 +28,7 @@ const BranchSheet = ({ branch, onClose }) => {
                 name="name"
                 label="Name"
                 autoCapitalize="words"
-                autoFocus
+
                 isLast
             />
             {branch.id && (

@@ -19,6 +19,7 @@ const ServerAddressSheet = ({ onClose }) => {
     return (
         <FormSheet
             form={form}
+            focusField="serverUrl"
             title="Your shop's server"
             submitLabel="Save address"
             onClose={onClose}
@@ -29,7 +30,7 @@ const ServerAddressSheet = ({ onClose }) => {
                 label="Server address"
                 kind="url"
                 hint="Your administrator has this address."
-                autoFocus
+
                 isLast
             />
         </FormSheet>

@@ -14,6 +14,7 @@ const VoidSheet = ({ sale, onClose }) => {
     return (
         <FormSheet
             form={form}
+            focusField="reason"
             title="Void this sale?"
             submitLabel="Void sale"
             submitVariant="danger"
@@ -23,7 +24,7 @@ const VoidSheet = ({ sale, onClose }) => {
                 The goods go back to stock, and each payment goes back the way
                 it came.
             </Text>
-            <FormText form={form} name="reason" label="Reason" autoFocus />
+            <FormText form={form} name="reason" label="Reason" />
             <ManagerFields form={form} permission="sales.reverse" />
         </FormSheet>
     );

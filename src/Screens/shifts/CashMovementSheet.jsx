@@ -13,17 +13,12 @@ const CashMovementSheet = ({ shiftId, type, title, onClose }) => {
     return (
         <FormSheet
             form={form}
+            focusField="amount"
             title={title}
             submitLabel="Record"
             onClose={onClose}
         >
-            <FormText
-                form={form}
-                name="amount"
-                label="Amount"
-                kind="decimal"
-                autoFocus
-            />
+            <FormText form={form} name="amount" label="Amount" kind="decimal" />
             <FormText form={form} name="reason" label="Reason" isLast />
         </FormSheet>
     );

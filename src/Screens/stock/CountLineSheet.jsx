@@ -19,6 +19,7 @@ const CountLineSheet = ({ product, line, onClose }) => {
     return (
         <FormSheet
             form={form}
+            focusField="countedQty"
             title={product.name}
             submitLabel="Save and go on"
             secondaryAction={
@@ -42,7 +43,7 @@ const CountLineSheet = ({ product, line, onClose }) => {
                     line &&
                     `Replaces the earlier count of ${formatQuantity(line.countedQty)}.`
                 }
-                autoFocus
+
                 isLast
             />
         </FormSheet>

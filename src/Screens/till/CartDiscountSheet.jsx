@@ -17,11 +17,12 @@ const CartDiscountSheet = ({ onClose }) => {
     return (
         <FormSheet
             form={form}
+            focusField="value"
             title="Discount on the cart"
             submitLabel="Apply"
             onClose={onClose}
         >
-            <DiscountFields form={form} autoFocus />
+            <DiscountFields form={form} />
         </FormSheet>
     );
 };

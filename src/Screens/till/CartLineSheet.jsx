@@ -57,6 +57,7 @@ const CartLineSheet = ({ productId, onClose }) => {
     return (
         <FormSheet
             form={form}
+            focusField="qty"
             title={line.product.name}
             submitLabel="Apply"
             secondaryAction={
@@ -77,7 +78,7 @@ const CartLineSheet = ({ productId, onClose }) => {
                     line.product.unit !== DEFAULT_UNIT &&
                     `In ${line.product.unit}`
                 }
-                autoFocus
+
                 isLast
             />
             {promotions.length > 0 && (

@@ -3,7 +3,7 @@ import { toOptions } from "../../Config/labels.js";
 
 const KIND_OPTIONS = toOptions({ percent: "Percent", fixed: "Amount" });
 
-const DiscountFields = ({ form, autoFocus }) => (
+const DiscountFields = ({ form }) => (
     <>
         <FormChoice
             form={form}
@@ -19,7 +19,7 @@ const DiscountFields = ({ form, autoFocus }) => (
             }
             kind="decimal"
             hint="Leave empty for no discount."
-            autoFocus={autoFocus}
+
             isLast
         />
         {form.error?.code === "manager_required" && (

@@ -22,6 +22,7 @@ export const createDocuments = ({ platform, generatePDF, Share }) => {
             shareFile({
                 baseName: fileName,
                 extension: "pdf",
+                prefersWhatsApp: true,
                 mimeType: "application/pdf",
                 base64: await renderPdf(html),
             }),

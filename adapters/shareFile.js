@@ -45,9 +45,11 @@ const shareToWhatsApp = async (Share, file) => {
     }
 };
 
-/** Opens WhatsApp with `file` (`{baseName, extension, mimeType, base64}`), or else the share sheet. */
+/** Shares `file` (`{baseName, extension, mimeType, base64, prefersWhatsApp?}`) to WhatsApp or the share sheet. */
 export const shareOnAndroid = async (Share, file) => {
-    if (!(await shareToWhatsApp(Share, file))) {
+    const isShared =
+        file.prefersWhatsApp && (await shareToWhatsApp(Share, file));
+    if (!isShared) {
         // Here the library appends the extension itself.
         await Share.open({
             ...buildShareOptions(file),

@@ -5,8 +5,13 @@ import Text from "./Text.jsx";
 const MAX_DISPLAY_LENGTH = 14;
 
 /** A screen's headline figure. */
-const AmountCard = ({ label, value, tone, badge, details }) => (
+const AmountCard = ({ title, label, value, tone, badge, details }) => (
     <Card isCentered>
+        {title && (
+            <Text variant="heading" align="center">
+                {title}
+            </Text>
+        )}
         <Text variant="caption" tone="muted" align="center">
             {label}
         </Text>

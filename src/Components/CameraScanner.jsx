@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useRuntime } from "../Config/runtimeContext.js";
@@ -11,9 +12,10 @@ import Row from "./Row.jsx";
  * Puts a camera button beside `children` and the viewfinder below them. It is not a modal, so
  * the cart stays visible and a scan can open a sheet. Hidden once the permission is refused.
  */
-const CameraScanner = ({ isActive, onScan, children }) => {
+const CameraScanner = ({ isPaused, onScan, children }) => {
     const { scanner } = useRuntime();
     const isRefused = useCameraStore(camera => camera.isRefused);
+    const isActive = useIsFocused() && !isPaused;
     const [phase, setPhase] = useState("closed");
 
     // iOS can hang if an active camera is unmounted, so it renders inactive first.

@@ -12,7 +12,7 @@ const FormSheet = ({
 }) => (
     <Sheet
         {...props}
-        onShow={() => focusField && form.setFocus(focusField)}
+        onShow={() => focusField && !form.isDirty && form.setFocus(focusField)}
         hasInput={form.isDirty}
         footer={
             <>

@@ -21,6 +21,7 @@ const ProductSearchBar = ({
     const catalogue = useCatalogue();
     const isActive = useIsFocused() && !isPaused;
     const [isTyping, setIsTyping] = useState(false);
+    const [blurCount, setBlurCount] = useState(0);
     const [unknownCode, setUnknownCode] = useState(null);
     const lastSubmittedText = useRef("");
     const { inputRef } = search;
@@ -29,7 +30,15 @@ const ProductSearchBar = ({
         if (focusKey && isActive) {
             inputRef.current?.focus();
         }
-    }, [focusKey, isActive, inputRef]);
+    }, [focusKey, isActive, blurCount, inputRef]);
+
+    // A tap on blank space dismisses the keyboard; the field stays ready unless another control took the focus.
+    const handleBlur = ({ relatedTarget }) => {
+        setIsTyping(false);
+        if (!relatedTarget) {
+            setBlurCount(blurCount + 1);
+        }
+    };
 
     const reportResult = (product, code) => {
         search.clearText();
@@ -70,7 +79,7 @@ const ProductSearchBar = ({
     return (
         <>
             <CameraScanner
-                isActive={isActive}
+                isPaused={isPaused}
                 onScan={code =>
                     reportResult(catalogue.findProductByCode(code), code)
                 }
@@ -83,7 +92,7 @@ const ProductSearchBar = ({
                     blurOnSubmit={false}
                     showSoftInputOnFocus={!focusKey || isTyping}
                     onPressIn={() => setIsTyping(true)}
-                    onBlur={() => setIsTyping(false)}
+                    onBlur={handleBlur}
                     onChangeText={handleChangeText}
                     onSubmitEditing={handleSubmit}
                     accessory={

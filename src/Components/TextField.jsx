@@ -46,9 +46,9 @@ const TextField = ({
 }) => {
     const [isFocused, setIsFocused] = useState(false);
     const [isRevealed, setIsRevealed] = useState(false);
-    const handleBlur = () => {
+    const handleBlur = event => {
         setIsFocused(false);
-        onBlur?.();
+        onBlur?.(event);
     };
     return (
         <Field

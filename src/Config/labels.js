@@ -6,7 +6,7 @@ export const DEFAULT_UNIT = "each";
 
 export const SALE_STATUS_BADGES = {
     completed: { label: "Completed", tone: "success" },
-    pending_approval: { label: "Waiting for approval", tone: "warning" },
+    pending_approval: { label: "Needs approval", tone: "warning" },
     rejected: { label: "Rejected", tone: "danger" },
     voided: { label: "Voided", tone: "muted" },
 };

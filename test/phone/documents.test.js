@@ -113,3 +113,11 @@ test("a share sheet failure rejects with a message for the user", async () => {
         message: "The file could not be shared. Try again.",
     });
 });
+
+test("Android offers a CSV in the share sheet even with WhatsApp", async () => {
+    const { Share, documents } = setUpDocuments("android", ["com.whatsapp"]);
+
+    await documents.shareCsv({ fileName: "products", text: "name" });
+
+    assert.equal(Share.open.mock.callCount(), 1);
+});

@@ -171,7 +171,7 @@ test("OpenAPI describes every route from its own schema", async context => {
     ).get("/openapi.json");
     assert.equal(
         Object.values(paths).flatMap(Object.keys).length,
-        routes.filter(route => !route.options?.websocket).length,
+        routes.length,
     );
     assert.deepEqual(
         paths["/shifts"].post.requestBody.content["application/json"].schema

@@ -10,7 +10,8 @@ const CustomerBalance = ({ customer }) => {
     };
     return (
         <AmountCard
-            label={`Balance of ${customer.name}`}
+            title={customer.name}
+            label="Balance"
             value={formatMoney(customer.balance)}
             badge={
                 customer.archived

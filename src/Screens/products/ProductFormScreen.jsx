@@ -73,7 +73,6 @@ const ProductFormScreen = ({ navigation, route }) => {
                 <FormText form={form} name="sku" label="SKU" kind="code" />
                 <Field label="Barcode">
                     <CameraScanner
-                        isActive
                         onScan={code =>
                             form.setValue("barcode", code, {
                                 shouldDirty: true,

@@ -43,7 +43,8 @@ const SaleDetailScreen = ({ route }) => {
     const renderSale = sale => (
         <>
             <AmountCard
-                label={sale.customerName ?? "Total"}
+                title={sale.customerName}
+                label="Total"
                 value={formatMoney(sale.total)}
                 badge={SALE_STATUS_BADGES[sale.status]}
                 details={`${joinDetails(getBranchName(sale.branchId), sale.userName)}\n${joinDetails(formatDateTime(sale.createdAt), sale.offline && "Made offline")}`}

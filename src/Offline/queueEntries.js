@@ -11,7 +11,7 @@ const sortBySequence = entries =>
  *
  * An entry is `{sequence, state, serverUrl, sale, receipt, refusal?}`. Its state is:
  * - "waiting": finished at the till, to be sent as an offline sale;
- * - "unanswered": needed approval and got no answer, so it is to be withdrawn;
+ * - "unanswered": not made (no answer to an approval request, or a 409), so it is to be withdrawn;
  * - "refused": refused for good, to be reported to the managers;
  * - "reported": set aside; it no longer holds up the shift.
  */

@@ -1,19 +1,13 @@
 import { RuleError } from "../../rules/errors.js";
-import { formatQuantity } from "../../rules/format.js";
-import { MAX_REASON_LENGTH } from "../../rules/limits.js";
 import { hasPermission } from "../../rules/permissions.js";
 import { createConnectionError } from "../Api/client.js";
 import { coalesceCalls } from "./concurrency.js";
 import { createQueueEntries, isUnsettled } from "./queueEntries.js";
+import { createQueueSteps, isRefusal, postSale } from "./queueSteps.js";
 
 const ANSWER_TIMEOUT_MS = 1500;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
-const MAX_DESCRIPTION_LENGTH = 100_000;
-const TRANSIENT_STATUSES = [401, 408, 429];
-
-const isRefusal = ({ status }) =>
-    status >= 400 && status < 500 && !TRANSIENT_STATUSES.includes(status);
 
 /** A sale goes only to its own server, under a user who may sell at its branch. */
 export const canSendEntry = (entry, { serverUrl, user }) =>
@@ -22,124 +16,107 @@ export const canSendEntry = (entry, { serverUrl, user }) =>
     hasPermission(user, "sales.create") &&
     user.branchIds.includes(entry.sale.branchId);
 
-const buildRefusalReport = ({ sale, receipt, refusal }) => ({
-    id: sale.id,
-    branchId: sale.branchId,
-    total: receipt.total,
-    reason: refusal.slice(0, MAX_REASON_LENGTH),
-    description: [
-        ...receipt.payments.map(
-            ({ method, amount }) => `Paid by ${method}: ${amount}`,
-        ),
-        ...receipt.lines.map(
-            ({ qty, name, total }) =>
-                `${formatQuantity(qty)} × ${name}: ${total}`,
-        ),
-    ]
-        .join("\n")
-        .slice(0, MAX_DESCRIPTION_LENGTH),
-    sale: JSON.stringify(sale),
-});
+const isWaiting = entry => entry.state === "waiting";
 
 /** The durable, ordered queue through which every sale reaches the server exactly once. */
 export const createSaleQueue = ({ storage, api, getSession, isOnline }) => {
     const entries = createQueueEntries(storage);
+    const stepsByState = createQueueSteps({ api, entries });
     let retryDelayMs = MIN_RETRY_DELAY_MS;
     let retryTimer;
     let isStopped = false;
 
-    const findNextEntry = () =>
+    const findSendableEntry = isIncluded =>
         entries
             .listEntries()
             .find(
-                entry =>
-                    isUnsettled(entry) && canSendEntry(entry, getSession()),
+                entry => isIncluded(entry) && canSendEntry(entry, getSession()),
             );
 
-    const sendOfflineSale = async entry => {
-        try {
-            await api.postSale({ ...entry.sale, offline: true });
-        } catch (error) {
-            // A 403 means that the sender's rights changed; the sale waits for someone who has them.
-            if (!isRefusal(error) || error.status === 403) {
-                throw error;
+    /** Resolves to false if a withdrawal or report was refused; it is skipped so that no sale waits behind it. */
+    const settleEntries = async () => {
+        const skippedEntries = new Set();
+        const findNextEntry = () =>
+            findSendableEntry(
+                entry => isUnsettled(entry) && !skippedEntries.has(entry),
+            );
+        for (
+            let entry = findNextEntry();
+            entry && !isStopped;
+            entry = findNextEntry()
+        ) {
+            try {
+                await stepsByState[entry.state](entry);
+                retryDelayMs = MIN_RETRY_DELAY_MS;
+            } catch (error) {
+                if (isWaiting(entry) || !isRefusal(error)) {
+                    throw error;
+                }
+                skippedEntries.add(entry);
             }
-            return entries.saveEntry({
-                ...entry,
-                state: "refused",
-                refusal: error.message,
-            });
         }
-        return entries.removeEntry(entry);
-    };
-
-    const withdrawUnansweredSale = async entry => {
-        const storedSale = await api
-            .getSale(entry.sale.id)
-            .catch(error =>
-                error.status === 404 ? null : Promise.reject(error),
-            );
-        if (storedSale?.status === "completed") {
-            const refusal =
-                "This sale was recorded, but the till never got the answer. Void it if the goods did not leave.";
-            return entries.saveEntry({ ...entry, state: "refused", refusal });
-        }
-        if (storedSale?.status === "pending_approval") {
-            await api.withdrawSale(entry.sale.id);
-        }
-        return entries.removeEntry(entry);
-    };
-
-    const reportRefusedSale = async entry => {
-        await api.reportRefusedSale(buildRefusalReport(entry));
-        await entries.saveEntry({ ...entry, state: "reported" });
-    };
-
-    const stepsByState = {
-        waiting: sendOfflineSale,
-        unanswered: withdrawUnansweredSale,
-        refused: reportRefusedSale,
+        await entries.deleteRemovedEntries();
+        return skippedEntries.size === 0;
     };
 
     /** Works through the queue in order. A failure pauses it and schedules a retry with backoff. */
     const flushEntries = coalesceCalls(async () => {
         clearTimeout(retryTimer);
-        try {
-            for (
-                let entry = findNextEntry();
-                entry && !isStopped;
-                entry = findNextEntry()
-            ) {
-                await stepsByState[entry.state](entry);
-                retryDelayMs = MIN_RETRY_DELAY_MS;
-            }
-            await entries.deleteRemovedEntries();
-        } catch {
-            retryTimer = isStopped
-                ? undefined
-                : setTimeout(flushEntries, retryDelayMs);
+        const isSettled = await settleEntries().catch(() => false);
+        if (!isSettled && !isStopped) {
+            retryTimer = setTimeout(flushEntries, retryDelayMs);
             retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
         }
     });
 
+    const enqueueEntry = entry => {
+        entries.publishEntry(entry);
+        flushEntries();
+    };
+
+    // A failed deletion must not hide the answer; the next flush retries it.
+    const removeAnsweredEntry = entry =>
+        entries.removeEntry(entry).catch(() => {
+            flushEntries();
+        });
+
+    /**
+     * Resolves to false if the disk still holds the sale as made. A restart would then send it,
+     * so it must be finished at the till: a cart that stayed would be charged twice.
+     */
+    const saveRefusal = async (entry, refusal) => {
+        const unmadeEntry = { ...entry, state: "unanswered" };
+        try {
+            if (isWaiting(entry)) {
+                await entries.writeEntry(unmadeEntry);
+            }
+        } catch {
+            return false;
+        }
+        // The cause of a 409 can pass, and a copy of the request that arrived later would succeed.
+        if (refusal.status === 409) {
+            enqueueEntry(unmadeEntry);
+        } else {
+            await removeAnsweredEntry(unmadeEntry);
+        }
+        return true;
+    };
+
     /** Resolves to the stored sale, or to null if the server gave no answer. Rejects with a refusal. */
     const requestAnswer = async (entry, requestOptions) => {
-        // A failed deletion must not hide the answer; the next flush retries it.
-        const removeEntry = () =>
-            entries.removeEntry(entry).catch(flushEntries);
         try {
-            const storedSale = await api.postSale(
+            const storedSale = await postSale(
+                api,
                 { ...entry.sale, createdAt: undefined },
                 requestOptions,
             );
-            await removeEntry();
+            await removeAnsweredEntry(entry);
             return storedSale;
         } catch (error) {
-            if (!isRefusal(error)) {
-                return null;
+            if (isRefusal(error) && (await saveRefusal(entry, error))) {
+                throw error;
             }
-            await removeEntry();
-            throw error;
+            return null;
         }
     };
 
@@ -165,7 +142,7 @@ export const createSaleQueue = ({ storage, api, getSession, isOnline }) => {
         });
 
         const shouldWaitForAnswer =
-            needsApproval || (isOnline() && !findNextEntry());
+            needsApproval || (isOnline() && !findSendableEntry(isWaiting));
         const storedSale = shouldWaitForAnswer
             ? await requestAnswer(
                   entry,
@@ -175,8 +152,7 @@ export const createSaleQueue = ({ storage, api, getSession, isOnline }) => {
         if (storedSale) {
             return storedSale;
         }
-        entries.publishEntry(entry);
-        flushEntries();
+        enqueueEntry(entry);
         if (needsApproval) {
             throw createConnectionError();
         }

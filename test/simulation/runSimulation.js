@@ -14,7 +14,7 @@ import { findCreateViolations, findSaleViolations } from "./verifySales.js";
 import { findServerViolations } from "./verifyServers.js";
 
 /** The state that the tills, the manager and the fault injectors share. */
-const createSimulation = ({ cluster, shop, saleCount, signal }) => {
+const createSimulation = ({ cluster, shop, saleCount }) => {
     const simulation = {
         cluster,
         shop,
@@ -25,7 +25,6 @@ const createSimulation = ({ cluster, shop, saleCount, signal }) => {
         isInjectingFaults: true,
         isTrading: () =>
             simulation.isInjectingFaults &&
-            !signal?.aborted &&
             simulation.tally.getConfirmedCount() < saleCount,
         countFault: fault => {
             simulation.faultCounts[fault] =
@@ -49,7 +48,7 @@ const finishTrade = async (simulation, tasks) => {
 const simulateOnDatabase = async (
     db,
     databaseUrl,
-    { seed, saleCount, signal, rewriteRequest },
+    { seed, saleCount, rewriteRequest },
 ) => {
     const createActorRandom = actorName => createRandom(`${seed} ${actorName}`);
     const cluster = createServerCluster({ db, databaseUrl, rewriteRequest });
@@ -64,7 +63,6 @@ const simulateOnDatabase = async (
             cluster,
             shop,
             saleCount,
-            signal,
         });
         const { tally, faultCounts } = simulation;
         const manager = createSimulatedManager(
@@ -110,9 +108,9 @@ const simulateOnDatabase = async (
 };
 
 /**
- * Trades under faults until the tills have confirmed `saleCount` sales or `signal` aborts, then
- * checks the result. `seed` fixes each actor's random sequence, but not how the processes
- * interleave. `rewriteRequest(config)` may alter each request on its way to a server.
+ * Trades under faults until the tills have confirmed `saleCount` sales, then checks the result.
+ * `seed` fixes each actor's random sequence, but not how the processes interleave.
+ * `rewriteRequest(config)` may alter each request on its way to a server.
  */
 export const runSimulation = async options => {
     const databaseUrl = await createTestDatabase();

@@ -19,8 +19,8 @@ export const createFaultyTransport = (simulation, random) => {
         Promise.reject(createTimeoutError(config));
     const sendIgnoringReply = config =>
         cluster.sendRequest(config).catch(() => {});
-    const sendLater = config => {
-        const delivery = sleep(random.drawInteger(0, MAX_LATE_DELIVERY_MS))
+    const sendInBackground = (config, maxDelayMs) => {
+        const delivery = sleep(random.drawInteger(0, maxDelayMs))
             .then(() => sendIgnoringReply(config))
             .then(() => simulation.lateDeliveries.delete(delivery));
         simulation.lateDeliveries.add(delivery);
@@ -33,15 +33,15 @@ export const createFaultyTransport = (simulation, random) => {
             return rejectWithTimeout(config);
         },
         "requests delayed past the timeout": config => {
-            sendLater(config);
+            sendInBackground(config, MAX_LATE_DELIVERY_MS);
             return rejectWithTimeout(config);
         },
         "requests repeated at once": config => {
-            sendIgnoringReply(config);
+            sendInBackground(config, 0);
             return cluster.sendRequest(config);
         },
         "requests repeated later": config => {
-            sendLater(config);
+            sendInBackground(config, MAX_LATE_DELIVERY_MS);
             return cluster.sendRequest(config);
         },
         "delayed replies": config =>

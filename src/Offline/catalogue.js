@@ -116,7 +116,7 @@ export const createCatalogue = ({ storage, api }) => {
         if (!cache.isLoaded) {
             await loadCache(cache);
         }
-        let hasMore = true;
+        let hasMore = Boolean(cache.branchId);
         while (hasMore && cache === activeCache) {
             const page = await api.getCatalogueChanges({
                 branchId: cache.branchId,
@@ -132,7 +132,7 @@ export const createCatalogue = ({ storage, api }) => {
     /** Fetches every change since the last sync. Resolves to false, with `error` in the store, on failure. */
     const syncChanges = coalesceCalls(async () => {
         try {
-            if (activeCache.branchId) {
+            if (activeCache.manifest.scopeKey) {
                 await updateCache(activeCache);
             }
             return true;
@@ -142,7 +142,10 @@ export const createCatalogue = ({ storage, api }) => {
         }
     }, runSerially);
 
-    /** Switches to the copy for `scopeKey`, discarding any other on disk. Null closes it and keeps the disk. */
+    /**
+     * Switches to the copy for `scopeKey`, discarding any other on disk. A null `scopeKey` closes
+     * the copy and keeps the disk; with a null `branchId` the copy stays empty.
+     */
     const setScope = (scopeKey, branchId) => {
         activeCache = createCache(scopeKey, scopeKey && branchId);
         store.setState(buildState());

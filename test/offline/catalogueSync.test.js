@@ -164,6 +164,16 @@ test("a change of user clears the catalogue and keeps the queue", async context 
     assert.deepEqual([...till.disk.keys()], [`queue/${receipt.id}`]);
 });
 
+test("a scope with no branch clears the catalogue and downloads nothing", async context => {
+    const { shop, till } = await setUpSellingTill(context, server);
+    till.requests = [];
+
+    await till.catalogue.setScope(shop.driver.user.id, null);
+
+    assert.equal(till.disk.size, 0);
+    assert.deepEqual(till.requests, []);
+});
+
 test("a reply for the previous user does not reach the next user's catalogue", async context => {
     const { shop, till } = await setUpSellingTill(context, server);
     await shop.addCustomer({ name: "Harbour Bakery" });

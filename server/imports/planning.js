@@ -1,16 +1,6 @@
 import { MAX_NAME_LENGTH } from "../../rules/limits.js";
 import { HttpError } from "../http/errors.js";
 
-// How many rows that a sale may need one transaction locks, so that the sale's wait stays short.
-export const LOCK_BATCH_SIZE = 1000;
-
-export const splitIntoBatches = items =>
-    Array.from(
-        { length: Math.ceil(items.length / LOCK_BATCH_SIZE) },
-        (_, index) =>
-            items.slice(index * LOCK_BATCH_SIZE, (index + 1) * LOCK_BATCH_SIZE),
-    );
-
 /** Returns the `fieldNames` to which `record` gives a new value, or null if there are none. */
 export const findChanges = (storedRecord, record, fieldNames) => {
     const changedNames = fieldNames.filter(
@@ -44,3 +34,13 @@ export const findNameProblem = name => {
         ? `The full name has more than ${MAX_NAME_LENGTH} characters.`
         : null;
 };
+
+/** Evens out how a name was typed: letter case, spacing, and a word processor's quotes and dashes. */
+export const canonicalizeName = name =>
+    name
+        .normalize()
+        .toUpperCase()
+        .replace(/\s+/g, " ")
+        .replace(/[‘’]/g, "'")
+        .replace(/[“”]/g, '"')
+        .replace(/[–—]/g, "-");

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { beforeEach, describe, test } from "node:test";
 import sql from "sql-template-tag";
-import { LOCK_BATCH_SIZE } from "../../server/imports/planning.js";
+import { BATCH_SIZE } from "../../server/imports/batches.js";
 import { createImporter, listProblems } from "../support/importFiles.js";
 import { setUpTestServer } from "../support/testServer.js";
 import { buildLine, createTestShop } from "../support/testShop.js";
@@ -238,7 +238,7 @@ describe("a repeated import", () => {
     });
 
     test("changes more minimums than fit one batch", async () => {
-        const rowCount = LOCK_BATCH_SIZE + 1;
+        const rowCount = BATCH_SIZE + 1;
         const buildFile = minimum => [
             "Name,Price,Stock,Minimum",
             ...Array.from(

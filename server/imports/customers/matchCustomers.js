@@ -1,4 +1,5 @@
-import { splitSearchTerms } from "../../../rules/text.js";
+import { normalizeSearchText } from "../../../rules/text.js";
+import { canonicalizeName } from "../planning.js";
 
 // From the surest match to the loosest.
 const MATCH_KEYS = [
@@ -11,7 +12,7 @@ const MATCH_KEYS = [
 
 /** What tells customers apart, without the differences of letter case, accents and punctuation. */
 export const buildIdentity = ({ name, phone, taxId }) => ({
-    name: splitSearchTerms(name).join(" "),
+    name: normalizeSearchText(canonicalizeName(name)),
     phone: phone?.replace(/\D/g, "").replace(/^0+/, "") ?? "",
     taxId: taxId?.replace(/[^\p{L}\d]/gu, "").toLowerCase() ?? "",
 });
@@ -48,6 +49,9 @@ export const matchCustomers = (rows, storedCustomers) => {
     const unpairedRows = new Set(rows);
     const unpairedCustomers = new Set(storedCustomers);
     for (const keyFields of MATCH_KEYS) {
+        if (unpairedCustomers.size === 0) {
+            break;
+        }
         const rowGroups = groupByKey(unpairedRows, keyFields);
         for (const [key, customers] of groupByKey(
             unpairedCustomers,

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import sql from "sql-template-tag";
 import { formatCount } from "../../../rules/format.js";
 import { hasPermission } from "../../../rules/permissions.js";
@@ -82,7 +81,7 @@ const buildEntry = (record, storedCustomer) => {
         ? changes?.creditLimit !== undefined
         : Number(record.creditLimit) > 0;
     return {
-        id: storedCustomer?.id ?? randomUUID(),
+        id: storedCustomer?.id,
         record,
         changes,
         opensBalance,

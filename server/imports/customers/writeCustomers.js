@@ -5,8 +5,8 @@ import {
 } from "../../customers/customers.js";
 import { postToLedger } from "../../customers/ledger.js";
 import { insertRows } from "../../database/statements.js";
+import { insertInBatches, splitIntoBatches } from "../batches.js";
 import { applyChanges } from "../bulkUpdate.js";
-import { splitIntoBatches } from "../planning.js";
 
 export const UPDATABLE_FIELDS = ["name", "phone", "taxId", "creditLimit"];
 
@@ -79,10 +79,10 @@ export const buildCustomerTransactions = (job, entries) => {
     );
     return [
         async tx => {
-            await createCustomers(
+            await insertInBatches(
                 tx,
-                job,
                 entries.filter(entry => entry.isNew),
+                batch => createCustomers(tx, job, batch),
             );
             await updateCustomers(tx, job, firstBatch);
         },

@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { getScopedBranchIds } from "../../http/access.js";
-import { splitIntoBatches } from "../planning.js";
+import { splitIntoBatches } from "../batches.js";
 
 // Codes that a spreadsheet would strip of leading zeros, or show as 7.5E+12, and those that look protected already.
 const FRAGILE_CODE = /^(0\d+|\d{12,}|\d[\d.,]*e\+?\d+|'+\d[\d.,e+]*)$/i;

@@ -1,15 +1,15 @@
 import { hash } from "node:crypto";
 import { normalizeBarcode, normalizeSku } from "../../../rules/products.js";
 import { normalizeSearchText } from "../../../rules/text.js";
-import { findNameProblem, indexBy } from "../planning.js";
+import { canonicalizeName, findNameProblem, indexBy } from "../planning.js";
 import { quoteText } from "../problemLog.js";
 
 const SKU_PREFIX_LENGTH = 4;
 const SKU_DIGEST_LENGTH = 12;
 
-/** A short SKU that depends on the whole name, but not on its letter case or spacing. */
+/** A short SKU that depends on the whole name, but not on how it was typed. */
 const generateSku = name => {
-    const canonicalName = name.normalize().toUpperCase().replace(/\s+/g, " ");
+    const canonicalName = canonicalizeName(name);
     const prefix = normalizeSearchText(canonicalName)
         .replace(/[^a-z\d]/g, "")
         .slice(0, SKU_PREFIX_LENGTH);

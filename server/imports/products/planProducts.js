@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import sql from "sql-template-tag";
 import { formatCount } from "../../../rules/format.js";
 import { toQuantity } from "../../../rules/money.js";
@@ -31,7 +30,7 @@ const buildEntry = ({ record, storedProduct }) => {
     const opensStock = !hasMovements && quantity !== ZERO_QUANTITY;
     const changesMinimum = minQuantity !== storedMinimum;
     return {
-        id: storedProduct?.id ?? randomUUID(),
+        id: storedProduct?.id,
         record,
         changes,
         minQuantity,

@@ -1,9 +1,10 @@
+import { isLowStock } from "../../../rules/stock.js";
 import { buildProductKeys } from "../../catalogue/products.js";
 import { insertRows } from "../../database/statements.js";
 import { setMinimumQuantities } from "../../stock/minimums.js";
 import { moveStock } from "../../stock/moveStock.js";
+import { BATCH_SIZE, insertInBatches, splitIntoBatches } from "../batches.js";
 import { applyChanges } from "../bulkUpdate.js";
-import { LOCK_BATCH_SIZE, splitIntoBatches } from "../planning.js";
 
 export const UPDATABLE_FIELDS = [
     "name",
@@ -68,42 +69,62 @@ const writeStock = async (tx, { user, branchId }, entries) => {
     }
 };
 
-const writeProducts = async (tx, { orgId }, entries) => {
-    await applyChanges(
-        tx,
-        PRODUCT_TABLE,
-        entries.filter(entry => entry.changes),
-    );
-    await insertRows(
-        tx,
-        "products",
-        entries
-            .filter(entry => entry.isNew)
-            .map(entry => buildProductRow(entry, orgId)),
-    );
-    tx.queueSignal({ topic: "catalogue", orgId });
-};
+const changesStock = entry => entry.opensStock || entry.changesMinimum;
+
+const opensLow = ({ opensStock, record, minQuantity }) =>
+    opensStock && isLowStock({ quantity: record.quantity, minQuantity });
 
 /**
- * One transaction writes the whole import, with one exception. A sale waits for its products'
- * stock rows, so when many stored rows change, the minimums of products on sale follow in batches.
+ * Decides when an entry's stock is written:
+ * - "insert": with its new product, which no other transaction can see or lock.
+ * - "final": in the main transaction's last step, which sends the one low-stock summary.
+ * - "deferred": after it, in batches, because sales wait for the stock rows of products on sale.
  */
+const chooseStockStep = (entry, defersMinimums) => {
+    if (!changesStock(entry)) {
+        return null;
+    }
+    if (entry.isNew && !opensLow(entry)) {
+        return "insert";
+    }
+    return entry.hasMovements && defersMinimums ? "deferred" : "final";
+};
+
+/** One transaction writes everything, except minimums that would keep sales waiting. */
 export const buildProductTransactions = (job, entries) => {
-    const stockEntries = entries.filter(
-        entry => entry.opensStock || entry.changesMinimum,
-    );
-    const isDeferred = entry =>
-        entry.hasMovements && stockEntries.length > LOCK_BATCH_SIZE;
+    const { orgId } = job.user;
+    const defersMinimums =
+        entries.filter(entry => chooseStockStep(entry, false) === "final")
+            .length > BATCH_SIZE;
+    const filterByStep = (step, candidates = entries) =>
+        candidates.filter(
+            entry => chooseStockStep(entry, defersMinimums) === step,
+        );
+
+    const writeCatalogue = async tx => {
+        await applyChanges(
+            tx,
+            PRODUCT_TABLE,
+            entries.filter(entry => entry.changes),
+        );
+        await insertInBatches(
+            tx,
+            entries.filter(entry => entry.isNew),
+            async batch => {
+                await insertRows(
+                    tx,
+                    "products",
+                    batch.map(entry => buildProductRow(entry, orgId)),
+                );
+                await writeStock(tx, job, filterByStep("insert", batch));
+            },
+        );
+        await writeStock(tx, job, filterByStep("final"));
+        tx.queueSignal({ topic: "catalogue", orgId });
+    };
     return [
-        async tx => {
-            await writeProducts(tx, job.user, entries);
-            await writeStock(
-                tx,
-                job,
-                stockEntries.filter(entry => !isDeferred(entry)),
-            );
-        },
-        ...splitIntoBatches(stockEntries.filter(isDeferred)).map(
+        writeCatalogue,
+        ...splitIntoBatches(filterByStep("deferred")).map(
             batch => tx => writeStock(tx, job, batch),
         ),
     ];

@@ -75,6 +75,12 @@ export const readRows = (table, mapping, job, problemLog) => {
         !fields.some(
             ({ field, isIdentifier }) => isIdentifier && values[field],
         );
+    // Some programs end every row, but not the header, with a separator.
+    const usualCellCount = table.rows.every(
+        ({ cells }) => cells.length > table.width,
+    )
+        ? table.width + 1
+        : table.width;
     const rows = [];
     for (const tableRow of table.rows) {
         const row = readRow(tableRow, fields, formats, problemLog);
@@ -88,6 +94,13 @@ export const readRows = (table, mapping, job, problemLog) => {
             problemLog.skipRow(row, "name", "This row is a total.");
         } else {
             rows.push(row);
+        }
+        if (tableRow.cells.length > usualCellCount) {
+            problemLog.reportCell(
+                row,
+                null,
+                "This row has more separators than the others. Check that its values are in the right columns.",
+            );
         }
     }
     return { questions, rows };

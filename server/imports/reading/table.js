@@ -10,7 +10,12 @@ import {
     MAX_COLUMN_COUNT,
 } from "./headerRow.js";
 import { MAX_HEADER_LENGTH } from "./headers.js";
-import { isWorkbook, readWorkbookRows } from "./workbookFile.js";
+
+const ZIP_SIGNATURE = Buffer.from("PK\x03\x04");
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+const isWorkbook = bytes =>
+    bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
 
 const assertWithinLimit = (count, limit, noun) => {
     if (count > limit) {
@@ -23,8 +28,8 @@ const assertWithinLimit = (count, limit, noun) => {
 const readFilledRows = async (bytes, job) => {
     const rows = [];
     const collectRow = (cells, rowNumber) => {
-        const width = cells.findLastIndex(isFilled) + 1;
-        if (width > 0) {
+        if (cells.some(cell => LETTER_OR_DIGIT.test(cell))) {
+            const width = cells.findLastIndex(isFilled) + 1;
             rows.push({ rowNumber, cells, width });
             assertWithinLimit(width, MAX_COLUMN_COUNT, "column");
             assertWithinLimit(
@@ -35,6 +40,8 @@ const readFilledRows = async (bytes, job) => {
         }
     };
     if (isWorkbook(bytes)) {
+        // Loaded on demand, as the workbook libraries lengthen every worker's start-up.
+        const { readWorkbookRows } = await import("./workbookFile.js");
         await readWorkbookRows(bytes, collectRow);
     } else if (bytes.length > 0) {
         readCsvRows(bytes, job, collectRow);
@@ -63,7 +70,7 @@ const describeColumns = (headerCells, rows) => {
     return columns;
 };
 
-/** Reads a CSV or XLSX file as `{columns, rows, width}`, without its titles and blank rows. */
+/** Reads a CSV or XLSX file as `{columns, rows, width}`, without its titles, blank rows and ruled lines. */
 export const readTable = async (bytes, job) => {
     const filledRows = await readFilledRows(bytes, job);
     if (filledRows.length === 0) {

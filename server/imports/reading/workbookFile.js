@@ -4,12 +4,8 @@ import { MAX_IMPORT_UNPACKED_BYTES, MEGABYTE } from "../../../rules/imports.js";
 import { createTooLargeError, createUnreadableError } from "../errors.js";
 import { cleanText } from "./cells.js";
 
-const ZIP_SIGNATURE = Buffer.from("PK\x03\x04");
 // A spreadsheet keeps 15 significant digits; any beyond them are binary rounding noise.
 const SIGNIFICANT_DIGIT_COUNT = 15;
-
-export const isWorkbook = bytes =>
-    bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
 
 // An archive can misstate its sizes, so the entries are inflated and counted, but not kept.
 const assertUnpackedSize = bytes =>

@@ -4,5 +4,5 @@ export const createTooLargeError = message =>
     new HttpError(413, "too_large", message);
 
 export const createUnreadableError = (
-    message = "This file could not be read. Save it as CSV or XLSX, with no password, and try again.",
+    message = "This is not a readable CSV or XLSX file. Save it in one of those formats, with no password.",
 ) => new HttpError(400, "unreadable_file", message);

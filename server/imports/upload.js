@@ -17,6 +17,9 @@ const createUploadError = () =>
 
 /** Streams the upload to a temporary file, which is removed after the reply, and returns its path. */
 export const saveUpload = async request => {
+    if (!request.isMultipart()) {
+        throw createUploadError();
+    }
     const bodyBytes = Number(request.headers["content-length"]);
     if (bodyBytes > MAX_IMPORT_BYTES + MULTIPART_OVERHEAD_BYTES) {
         throw createTooLargeError(FILE_TOO_LARGE_MESSAGE);

@@ -96,35 +96,39 @@ export const buildProductTransactions = (job, entries) => {
     const defersMinimums =
         entries.filter(entry => chooseStockStep(entry, false) === "final")
             .length > BATCH_SIZE;
-    const filterByStep = (step, candidates = entries) =>
+    const filterByStep = (step, candidates) =>
         candidates.filter(
             entry => chooseStockStep(entry, defersMinimums) === step,
         );
+    const newEntries = entries.filter(entry => entry.isNew);
+    const changedEntries = entries.filter(
+        entry => !entry.isNew && entry.isChanged,
+    );
 
     const writeCatalogue = async tx => {
-        await applyChanges(
+        const lockedEntries = await applyChanges(
             tx,
             PRODUCT_TABLE,
-            entries.filter(entry => entry.changes),
+            changedEntries,
         );
-        await insertInBatches(
+        await insertInBatches(tx, newEntries, async batch => {
+            await insertRows(
+                tx,
+                "products",
+                batch.map(entry => buildProductRow(entry, orgId)),
+            );
+            await writeStock(tx, job, filterByStep("insert", batch));
+        });
+        await writeStock(
             tx,
-            entries.filter(entry => entry.isNew),
-            async batch => {
-                await insertRows(
-                    tx,
-                    "products",
-                    batch.map(entry => buildProductRow(entry, orgId)),
-                );
-                await writeStock(tx, job, filterByStep("insert", batch));
-            },
+            job,
+            filterByStep("final", [...newEntries, ...lockedEntries]),
         );
-        await writeStock(tx, job, filterByStep("final"));
         tx.queueSignal({ topic: "catalogue", orgId });
     };
     return [
         writeCatalogue,
-        ...splitIntoBatches(filterByStep("deferred")).map(
+        ...splitIntoBatches(filterByStep("deferred", changedEntries)).map(
             batch => tx => writeStock(tx, job, batch),
         ),
     ];

@@ -1,9 +1,9 @@
 import { countFilledCells } from "./cells.js";
 import { matchHeaders } from "./headers.js";
 import { isNumber } from "./numbers.js";
+import { MAX_COLUMN_COUNT } from "./tableLimits.js";
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
-export const MAX_COLUMN_COUNT = 1000;
 const MIN_HEADER_WIDTH_RATIO = 0.75;
 
 /** Counts the fields that `cells` name, by the header table or by the user's choice of `columns`. */

@@ -1,15 +1,14 @@
-import { formatCount } from "../../../rules/format.js";
-import { MAX_IMPORT_ROW_COUNT } from "../../../rules/imports.js";
-import { createTooLargeError, createUnreadableError } from "../errors.js";
+import { createUnreadableError } from "../errors.js";
 import { shortenText } from "../problemLog.js";
 import { isFilled } from "./cells.js";
 import { readCsvRows } from "./csvFile.js";
-import {
-    findHeaderIndex,
-    HEADER_SEARCH_ROW_COUNT,
-    MAX_COLUMN_COUNT,
-} from "./headerRow.js";
+import { findHeaderIndex, HEADER_SEARCH_ROW_COUNT } from "./headerRow.js";
 import { MAX_HEADER_LENGTH } from "./headers.js";
+import {
+    assertColumnCount,
+    assertRowCount,
+    MAX_COLUMN_COUNT,
+} from "./tableLimits.js";
 
 const ZIP_SIGNATURE = Buffer.from("PK\x03\x04");
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
@@ -17,26 +16,15 @@ const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const isWorkbook = bytes =>
     bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
 
-const assertWithinLimit = (count, limit, noun) => {
-    if (count > limit) {
-        throw createTooLargeError(
-            `A file can have at most ${formatCount(limit, noun)}. Split it and import each part.`,
-        );
-    }
-};
-
 const readFilledRows = async (bytes, job) => {
     const rows = [];
     const collectRow = (cells, rowNumber) => {
         if (cells.some(cell => LETTER_OR_DIGIT.test(cell))) {
             const width = cells.findLastIndex(isFilled) + 1;
             rows.push({ rowNumber, cells, width });
-            assertWithinLimit(width, MAX_COLUMN_COUNT, "column");
-            assertWithinLimit(
-                rows.length - HEADER_SEARCH_ROW_COUNT,
-                MAX_IMPORT_ROW_COUNT,
-                "row",
-            );
+            assertColumnCount(width);
+            // The rows so far may include titles and the header.
+            assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
         }
     };
     if (isWorkbook(bytes)) {
@@ -89,7 +77,7 @@ export const readTable = async (bytes, job) => {
     const rows = filledRows
         .slice(headerIndex + 1)
         .filter(row => !isHeaderRepeat(row));
-    assertWithinLimit(rows.length, MAX_IMPORT_ROW_COUNT, "row");
+    assertRowCount(rows.length);
     return {
         columns: describeColumns(headerCells, rows),
         rows,

@@ -5,7 +5,8 @@ import ColumnSheet from "./ColumnSheet.jsx";
 
 const ColumnsCard = ({ kind, preview, disabled, onAnswer }) => {
     const [editedField, setEditedField] = useState(null);
-    const [isExpanded, setIsExpanded] = useState(false);
+    // A file whose name column is not recognised usually needs its other columns matched too.
+    const [isExpanded, setIsExpanded] = useState(!preview.columns.name);
     const { columns } = preview;
     const fields = Object.entries(IMPORT_FIELDS[kind]);
     const shownFields = fields.filter(

@@ -79,8 +79,8 @@ const PreviewReport = ({ kind, importer }) => {
             {preview.samples.length > 0 && (
                 <SamplesCard kind={kind} samples={preview.samples} />
             )}
-            <ColumnsCard {...answerProps} />
             <ProblemsCard report={preview} />
+            <ColumnsCard {...answerProps} />
         </>
     );
 };

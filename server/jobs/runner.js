@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { Logger, run } from "graphile-worker";
 import { expireApprovalRequests } from "../approvals/decisions.js";
 import { sendResetCode } from "../auth/passwordReset.js";
@@ -5,6 +6,8 @@ import { deleteExpiredSessions } from "../auth/sessions.js";
 import { deleteOldFailures } from "../auth/throttle.js";
 import { emailUnreadNotification } from "../notifications/email.js";
 import { rollUpAllTotals } from "../reports/rollup.js";
+
+const RESTART_DELAY_MS = 1000;
 
 const TASKS = {
     expireApprovalRequests,
@@ -23,15 +26,17 @@ const CRONTAB = `
 0 * * * * deleteOldFailures ?max=1
 `;
 
-export const startJobRunner = async ({ db, mailer, log }) => {
+const runWorkers = ({ db, mailer, log }) => {
     const writeLog = (level, message) =>
         log[level === "error" ? "error" : "debug"](message);
-    const runner = await run({
+    return run({
         pgPool: db.pool,
         concurrency: 3,
         noHandleSignals: true,
         logger: new Logger(() => writeLog),
         crontab: CRONTAB,
+        // Unless releases are batched, one that fails is an unhandled rejection and ends the process.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
         taskList: Object.fromEntries(
             Object.entries(TASKS).map(([name, runTask]) => [
                 name,
@@ -39,5 +44,40 @@ export const startJobRunner = async ({ db, mailer, log }) => {
             ]),
         ),
     });
-    return runner;
+};
+
+/** Runs the jobs until `stop()`. graphile-worker shuts down when it cannot release a job, so it is restarted. */
+export const startJobRunner = async services => {
+    let runner = await runWorkers(services);
+    let restart = null;
+    let isStopped = false;
+
+    const restartWorkers = async () => {
+        await sleep(RESTART_DELAY_MS);
+        try {
+            runner = await runWorkers(services);
+        } catch (error) {
+            services.log.warn(`job runner did not restart: ${error.message}`);
+        }
+    };
+
+    const superviseWorkers = async () => {
+        while (!isStopped) {
+            await runner?.promise;
+            runner = null;
+            if (!isStopped) {
+                restart = restartWorkers();
+                await restart;
+            }
+        }
+    };
+    superviseWorkers();
+
+    return {
+        stop: async () => {
+            isStopped = true;
+            await restart;
+            await runner?.stop();
+        },
+    };
 };

@@ -39,7 +39,7 @@ const watchStore = (store, selectValue, listener) => {
 };
 
 const getCatalogueScopeKey = session =>
-    session.activeBranchId && hasPermission(session.user, "products.view")
+    session.activeBranchId
         ? `${getScopeKey(session)} ${session.user.role}`
         : null;
 
@@ -98,7 +98,10 @@ export const startSynchronizer = runtime => {
 
     const handleScopeChange = scopeKey => {
         queryClient.resetQueries({ type: "inactive" });
-        catalogue.setScope(scopeKey, getSession().activeBranchId);
+        // A driver's scope has no branch: it clears the previous user's copy and downloads nothing.
+        const { user, activeBranchId } = getSession();
+        const hasCatalogue = scopeKey && hasPermission(user, "products.view");
+        catalogue.setScope(scopeKey, hasCatalogue ? activeBranchId : null);
         refreshTopics(["shifts"]);
     };
 

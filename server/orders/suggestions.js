@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import sql from "sql-template-tag";
+import { groupRecords } from "../../rules/collections.js";
 import { MAX_LINE_COUNT } from "../../rules/limits.js";
 import {
     SALES_WINDOW_DAYS,
@@ -9,12 +10,6 @@ import { addDays, getBusinessDay } from "../clock.js";
 import { rollUpTotals } from "../reports/rollup.js";
 import { createOrder, lockOrderNumbers } from "./drafts.js";
 import { getOrder } from "./orderQueries.js";
-
-const groupRecords = (records, field) => {
-    const groups = new Map(records.map(record => [record[field], []]));
-    records.forEach(record => groups.get(record[field]).push(record));
-    return groups;
-};
 
 /** Loads, for each product that is low at `branchId`, its position at every active branch. */
 const loadLowProductLevels = (tx, user, branchId) => {
@@ -59,7 +54,7 @@ export const draftSuggestedOrders = async (db, user, { branchId }) => {
         await lockOrderNumbers(tx, user);
         const levelsByProductId = groupRecords(
             await loadLowProductLevels(tx, user, branchId),
-            "productId",
+            level => level.productId,
         );
         const suggestions = [...levelsByProductId].flatMap(
             ([productId, levels]) =>
@@ -72,7 +67,7 @@ export const draftSuggestedOrders = async (db, user, { branchId }) => {
         const items = [];
         for (const [fromBranchId, lines] of groupRecords(
             suggestions,
-            "fromBranchId",
+            suggestion => suggestion.fromBranchId,
         )) {
             const kind = fromBranchId ? "transfer" : "replenishment";
             for (

@@ -75,28 +75,11 @@ export const buildAccountPayment = (customer, amount) => ({
     payments: [{ method: "account", amount }],
 });
 
-/**
- * Creates an organization with the branches B1 (`branchId`) and B2 (`otherBranchId`), and an API
- * client for each role. All but the administrator work only at B1, where the helpers act by default.
- */
-export const createTestShop = async (server, { timeZone = "UTC" } = {}) => {
-    const [orgId, branchId, otherBranchId] = [
-        randomUUID(),
-        randomUUID(),
-        randomUUID(),
-    ];
-    await insertRow(server.db, "organizations", {
-        id: orgId,
-        name: "Test Shop",
-        currency: "USD",
-        timeZone,
-        createdAt: server.db.now,
-    });
-    await insertRows(server.db, "branches", [
-        { id: branchId, orgId, name: "B1" },
-        { id: otherBranchId, orgId, name: "B2" },
-    ]);
-
+/** Adds a user for each role to an existing organization, and returns the shop's clients and helpers. */
+export const connectTestShop = async (
+    server,
+    { orgId, branchId, otherBranchId, timeZone },
+) => {
     const addUser = (role, fields) =>
         insertUser(server, orgId, { role, branchIds: [branchId], ...fields });
     const clients = Object.fromEntries(
@@ -194,4 +177,34 @@ export const createTestShop = async (server, { timeZone = "UTC" } = {}) => {
 
         listFlags: async () => (await admin.get("/flags")).items,
     };
+};
+
+/**
+ * Creates an organization with the branches B1 (`branchId`) and B2 (`otherBranchId`), and an API
+ * client for each role. All but the administrator work only at B1, where the helpers act by default.
+ */
+export const createTestShop = async (server, { timeZone = "UTC" } = {}) => {
+    const [orgId, branchId, otherBranchId] = [
+        randomUUID(),
+        randomUUID(),
+        randomUUID(),
+    ];
+    await insertRow(server.db, "organizations", {
+        id: orgId,
+        name: "Test Shop",
+        currency: "USD",
+        timeZone,
+        createdAt: server.db.now,
+    });
+    await insertRows(server.db, "branches", [
+        { id: branchId, orgId, name: "B1" },
+        { id: otherBranchId, orgId, name: "B2" },
+    ]);
+
+    return connectTestShop(server, {
+        orgId,
+        branchId,
+        otherBranchId,
+        timeZone,
+    });
 };

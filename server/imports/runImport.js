@@ -73,7 +73,7 @@ export const runImport = async (db, job) => {
         unchanged: entries.filter(entry => !entry.isNew && !entry.isChanged)
             .length,
         ...problemLog.summarize(),
-        notices: [...mapping.notices, ...notices],
+        notices: [...table.notices, ...mapping.notices, ...notices],
         samples: entries.slice(0, SAMPLE_COUNT).map(entry => entry.record),
     };
 };

@@ -64,6 +64,22 @@ describe("the same data saved another way", () => {
         });
     }
 
+    test("a workbook with a cover sheet", async () => {
+        const file = await readFile(
+            await buildWorkbook([
+                { sheet: "Cover", data: [["Prices"], ["March"], ["Draft"]] },
+                {
+                    sheet: "List",
+                    data: [
+                        ["Name", "Price"],
+                        ["Piña", 2],
+                    ],
+                },
+            ]),
+        );
+        assert.deepEqual(file.listValues("name", "price"), [["Piña", "2.00"]]);
+    });
+
     test("a workbook, whose numeric cells are never ambiguous", async () => {
         const file = await readFile(
             await buildWorkbook([

@@ -30,11 +30,15 @@ const readFilledRows = async (bytes, job) => {
     if (isWorkbook(bytes)) {
         // Loaded on demand, as the workbook libraries lengthen every worker's start-up.
         const { readWorkbookRows } = await import("./workbookFile.js");
-        await readWorkbookRows(bytes, collectRow);
-    } else if (bytes.length > 0) {
+        return {
+            rows,
+            notices: await readWorkbookRows(bytes, job, collectRow),
+        };
+    }
+    if (bytes.length > 0) {
         readCsvRows(bytes, job, collectRow);
     }
-    return rows;
+    return { rows, notices: [] };
 };
 
 /** Gives each column that has a header or a value a unique header, and its first value as an example. */
@@ -58,13 +62,11 @@ const describeColumns = (headerCells, rows) => {
     return columns;
 };
 
-/** Reads a CSV or XLSX file as `{columns, rows, width}`, without its titles, blank rows and ruled lines. */
+/** Reads a CSV or XLSX file as `{columns, rows, width, notices}`, without its titles, blank rows and ruled lines. */
 export const readTable = async (bytes, job) => {
-    const filledRows = await readFilledRows(bytes, job);
+    const { rows: filledRows, notices } = await readFilledRows(bytes, job);
     if (filledRows.length === 0) {
-        throw createUnreadableError(
-            "This file is empty. In a workbook, the data must be on the first sheet.",
-        );
+        throw createUnreadableError("This file is empty.");
     }
     const headerIndex = findHeaderIndex(filledRows, job);
     const headerCells =
@@ -82,5 +84,6 @@ export const readTable = async (bytes, job) => {
         columns: describeColumns(headerCells, rows),
         rows,
         width: headerCells.length,
+        notices,
     };
 };

@@ -1,6 +1,8 @@
-import { readSheet } from "read-excel-file/node";
+import readXlsxFile from "read-excel-file/node";
 import { createUnreadableError } from "../errors.js";
+import { quoteText } from "../problemLog.js";
 import { cleanText } from "./cells.js";
+import { countRecognisedFields, HEADER_SEARCH_ROW_COUNT } from "./headerRow.js";
 import { assertWorkbookWithinLimits } from "./workbookLimits.js";
 
 // A spreadsheet keeps 15 significant digits; any beyond them are binary rounding noise.
@@ -16,11 +18,32 @@ const convertCell = value => {
     return value === null ? "" : cleanText(String(value));
 };
 
-/** Calls `onRow(cells, rowNumber)` for each row of the workbook's first sheet. */
-export const readWorkbookRows = async (bytes, onRow) => {
+/** Passes over cover pages: picks the first sheet with known headers, or else the longest. */
+const chooseSheet = (sheets, job) =>
+    sheets.find(({ data }) =>
+        data
+            .slice(0, HEADER_SEARCH_ROW_COUNT)
+            .some(
+                values =>
+                    countRecognisedFields(values.map(convertCell), job) > 1,
+            ),
+    ) ??
+    sheets.toSorted((left, right) => right.data.length - left.data.length)[0];
+
+/** Calls `onRow(cells, rowNumber)` for each row of one sheet. Returns notices about the choice. */
+export const readWorkbookRows = async (bytes, job, onRow) => {
     await assertWorkbookWithinLimits(bytes);
-    const rows = await readSheet(bytes).catch(() => {
+    const allSheets = await readXlsxFile(bytes).catch(() => {
         throw createUnreadableError();
     });
-    rows.forEach((values, index) => onRow(values.map(convertCell), index + 1));
+    const sheets = allSheets.filter(({ data }) => data.length > 0);
+    const chosenSheet = chooseSheet(sheets, job);
+    chosenSheet?.data.forEach((values, index) =>
+        onRow(values.map(convertCell), index + 1),
+    );
+    return sheets.length > 1
+        ? [
+              `Only the sheet ${quoteText(chosenSheet.sheet)} is read. To import another, save it as its own file.`,
+          ]
+        : [];
 };

@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { startServerProcess } from "../support/serverProcess.js";
-import { sendHttpRequest } from "../support/tillRuntime.js";
+import { createTimeoutError, sendHttpRequest } from "../support/tillRuntime.js";
 
 const SERVER_NAMES = ["server-a", "server-b"];
 const STOP_EXIT_CODES = { SIGKILL: null, SIGTERM: 0 };
@@ -58,6 +58,10 @@ export const createServerCluster = ({
         sendRequest: async config => {
             sentCount += 1;
             const server = runningServers[sentCount % runningServers.length];
+            // A crashed server's port may already belong to another process.
+            if (!isProcessRunning(server.pid)) {
+                throw createTimeoutError(config);
+            }
             server.activeRequestCount += 1;
             try {
                 return await sendHttpRequest({

@@ -1,5 +1,6 @@
 import sql, { raw } from "sql-template-tag";
 import { DISPATCHED_STATUSES } from "../../rules/orders.js";
+import { TOTAL_PERIODS } from "../reports/rollup.js";
 
 /** Selects the `keys` for which two queries' `value` columns add up differently. */
 const compareSums = (keys, storedQuery, expectedQuery) => sql`
@@ -127,6 +128,6 @@ export const INVARIANTS = {
             from daily_sales
             join branches on branches.id = branch_id,
             lateral (values (branch_id), (org_id)) as scopes (scope_id),
-            (values ('day'), ('month')) as periods (period)`,
+            ${TOTAL_PERIODS}`,
     ),
 };

@@ -28,13 +28,16 @@ create table daily_payments (
     primary key (branch_id, day, method)
 );
 
--- Kept by day and month, for each branch and the whole organization, so a long range reads few rows.
+-- Kept by day, month and year, for each branch and the whole organization, so a long range reads few rows.
 create table product_totals (
     scope_id uuid not null,
-    period text not null check (period in ('day', 'month')),
-    start_day date not null,
     product_id uuid not null,
-    qty numeric(24, 3) not null,
+    start_day date not null,
+    period text not null,
     total numeric(24, 2) not null,
-    primary key (scope_id, period, start_day, product_id)
-) with (fillfactor = 85);
+    qty numeric(24, 3) not null,
+    primary key (scope_id, start_day, product_id, period)
+) partition by list (period);
+create table product_totals_by_day partition of product_totals for values in ('day');
+create table product_totals_by_month partition of product_totals for values in ('month') with (fillfactor = 90);
+create table product_totals_by_year partition of product_totals for values in ('year') with (fillfactor = 90);

@@ -3,6 +3,8 @@ import { acquireAdvisoryLock, insertRow } from "../database/statements.js";
 
 const BATCH_EVENT_COUNT = 5000;
 
+export const TOTAL_PERIODS = sql`(values ('day'), ('month'), ('year')) as periods (period)`;
+
 /** Queues a sale, void or return (`{orgId, kind, refId}`) for the daily totals. */
 export const recordReportEvent = (tx, event) =>
     insertRow(tx, "report_events", event);
@@ -11,13 +13,13 @@ export const recordReportEvent = (tx, event) =>
  * Consumes one batch of events and adds it to the totals in a single statement. A void is
  * taken off its sale's day; a return counts on its own. OFFSET 0 keeps each lookup on its index.
  */
-const buildRollupStatement = (orgId, lastSeq) => sql`
+const buildRollupStatement = (orgId, lastSeq, batchEventCount) => sql`
     with events as (
         delete from report_events
         where org_id = ${orgId} and seq = any (array(
             select seq from report_events
             where org_id = ${orgId} and seq <= ${lastSeq}
-            order by seq limit ${BATCH_EVENT_COUNT}
+            order by seq limit ${batchEventCount}
         ))
         returning kind, ref_id
     ),
@@ -70,13 +72,18 @@ const buildRollupStatement = (orgId, lastSeq) => sql`
     select scope_id, period, date_trunc(period, day::timestamp)::date, product_id, sum(qty), sum(total)
     from line_facts,
         lateral (values (branch_id), (${orgId}::uuid)) as scopes (scope_id),
-        (values ('day'), ('month')) as periods (period)
+        ${TOTAL_PERIODS}
     group by 1, 2, 3, 4
+    order by 1, 3, 4
     on conflict (scope_id, period, start_day, product_id) do update
     set qty = stored.qty + excluded.qty, total = stored.total + excluded.total`;
 
 /** Brings the organization's totals up to date. Every reader of the totals calls it first. */
-export const rollUpTotals = async (db, orgId) => {
+export const rollUpTotals = async (
+    db,
+    orgId,
+    batchEventCount = BATCH_EVENT_COUNT,
+) => {
     const { lastSeq } = await db.queryRow(
         sql`select max(seq) as last_seq from report_events where org_id = ${orgId}`,
     );
@@ -84,7 +91,9 @@ export const rollUpTotals = async (db, orgId) => {
     while (hasBacklog) {
         hasBacklog = await db.runTransaction(async tx => {
             await acquireAdvisoryLock(tx, `totals ${orgId}`);
-            await tx.execute(buildRollupStatement(orgId, lastSeq));
+            await tx.execute(
+                buildRollupStatement(orgId, lastSeq, batchEventCount),
+            );
             return Boolean(
                 await tx.queryRow(
                     sql`select seq from report_events where org_id = ${orgId} and seq <= ${lastSeq} limit 1`,

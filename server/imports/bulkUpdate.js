@@ -1,17 +1,13 @@
 import sql, { raw } from "sql-template-tag";
 import { toColumnName } from "../database/naming.js";
 import { buildRecordSet } from "../database/statements.js";
+import { writeInBatches } from "./batches.js";
 import { indexBy } from "./planning.js";
 
 const joinColumnNames = (fieldNames, prefix = "") =>
     raw(fieldNames.map(name => prefix + toColumnName(name)).join(", "));
 
-/**
- * Applies each of `entries` (`{id, changes}`) to its row of `table`. The rows are locked in id order
- * and read again, so an edit or deletion since the plan stands. `deriveFields` gives the derived
- * columns. Returns the entries whose rows still exist.
- */
-export const applyChanges = async (
+const updateBatch = async (
     tx,
     { table, fieldNames, deriveFields },
     entries,
@@ -36,7 +32,22 @@ export const applyChanges = async (
             update ${raw(table)} as target
             set (${joinColumnNames(updatedNames)}) = (${joinColumnNames(updatedNames, "source.")})
             from ${buildRecordSet(table, rows)} as source
-            where target.id = source.id`);
+            where target.id = source.id and target.id = any (${rows.map(({ id }) => id)})`);
     }
     return lockedRows.map(({ id }) => entriesById.get(id));
+};
+
+/**
+ * Applies each of `entries` (`{id, changes}`) to its row of `table`. The rows are locked in id order
+ * and read again, so an edit or deletion since the plan stands. `deriveFields` gives the derived
+ * columns. Returns the entries whose rows still exist.
+ */
+export const applyChanges = async (tx, tableDefinition, entries) => {
+    const sortedEntries = entries.toSorted((left, right) =>
+        left.id < right.id ? -1 : 1,
+    );
+    const lockedBatches = await writeInBatches(tx, sortedEntries, batch =>
+        updateBatch(tx, tableDefinition, batch),
+    );
+    return lockedBatches.flat();
 };

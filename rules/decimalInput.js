@@ -41,6 +41,9 @@ export const parseDecimalInput = text => {
     if (text.length > MAX_INPUT_LENGTH) {
         return null;
     }
+    if (POINT_DECIMAL.test(text)) {
+        return Big(text);
+    }
     const { isNegative, digits } = splitSign(text);
     const plainDigits = AMBIGUOUS_COMMA.test(digits)
         ? null

@@ -33,6 +33,13 @@ export const insertRows = async (db, table, records) => {
     }
 };
 
+/** Like insertRows, without a round trip of its own. A failure fails the transaction. */
+export const queueRows = (tx, table, records) => {
+    if (records.length > 0) {
+        tx.queueInsert(buildInsert(table, records));
+    }
+};
+
 export const insertRow = (db, table, record) => insertRows(db, table, [record]);
 
 /** Sets the fields of `changes` that are not undefined on the row with this `id`. */

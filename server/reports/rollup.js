@@ -1,13 +1,13 @@
 import sql from "sql-template-tag";
-import { acquireAdvisoryLock, insertRow } from "../database/statements.js";
+import { acquireAdvisoryLock, queueRows } from "../database/statements.js";
 
 const BATCH_EVENT_COUNT = 5000;
 
 export const TOTAL_PERIODS = sql`(values ('day'), ('month'), ('year')) as periods (period)`;
 
 /** Queues a sale, void or return (`{orgId, kind, refId}`) for the daily totals. */
-export const recordReportEvent = (tx, event) =>
-    insertRow(tx, "report_events", event);
+export const queueReportEvent = (tx, event) =>
+    queueRows(tx, "report_events", [event]);
 
 /**
  * Consumes one batch of events and adds it to the totals in a single statement. A void is

@@ -2,9 +2,9 @@ import Big from "big.js";
 import { sumPaymentsByMethod } from "../../rules/payments.js";
 import { lockSaleCustomer } from "../customers/customers.js";
 import { postToLedger } from "../customers/ledger.js";
-import { insertRows, updateRow } from "../database/statements.js";
+import { queueRows, updateRow } from "../database/statements.js";
 import { raiseFlags } from "../flags/flags.js";
-import { recordReportEvent } from "../reports/rollup.js";
+import { queueReportEvent } from "../reports/rollup.js";
 import { moveStock } from "../stock/moveStock.js";
 import { buildShortageFlags } from "../stock/shortageFlags.js";
 
@@ -23,7 +23,7 @@ export const buildStockChanges = ({ branchId, lines }, buildChange) =>
     }));
 
 /** Writes `payments` (`{id, method, amount, tendered}`) for a sale; `fields` override the sale's own. */
-export const insertSalePayments = (tx, sale, payments, fields) => {
+export const queueSalePayments = (tx, sale, payments, fields) => {
     const {
         id: saleId,
         branchId,
@@ -33,7 +33,7 @@ export const insertSalePayments = (tx, sale, payments, fields) => {
         late,
         createdAt,
     } = sale;
-    return insertRows(
+    queueRows(
         tx,
         "payments",
         payments.map(({ id, method, amount, tendered }) => ({
@@ -77,24 +77,18 @@ export const postSale = async (tx, user, sale, { isReserved = false } = {}) => {
         source: "sale",
         createdAt: sale.createdAt,
     });
-    const [, , shortages] = await Promise.all([
-        insertSalePayments(tx, sale, sale.payments, { kind: "sale" }),
-        recordReportEvent(tx, {
-            orgId: sale.orgId,
-            kind: "sale",
-            refId: sale.id,
-        }),
-        moveStock(tx, seller, {
-            changes: buildStockChanges(sale, qty => ({
-                type: "sale",
-                quantity: qty.neg(),
-                reserved: isReserved ? qty.neg() : 0,
-            })),
-            refId: sale.id,
-            onShortage: sale.offline || isReserved ? "adjust" : "refuse",
-            occurredAt: sale.offline ? sale.createdAt : null,
-        }),
-    ]);
+    queueSalePayments(tx, sale, sale.payments, { kind: "sale" });
+    queueReportEvent(tx, { orgId: sale.orgId, kind: "sale", refId: sale.id });
+    const shortages = await moveStock(tx, seller, {
+        changes: buildStockChanges(sale, qty => ({
+            type: "sale",
+            quantity: qty.neg(),
+            reserved: isReserved ? qty.neg() : 0,
+        })),
+        refId: sale.id,
+        onShortage: sale.offline || isReserved ? "adjust" : "refuse",
+        occurredAt: sale.offline ? sale.createdAt : null,
+    });
     await flagSale(
         tx,
         sale,

@@ -14,9 +14,8 @@ import {
 import { lockSaleCustomer } from "../customers/customers.js";
 import {
     acquireAdvisoryLock,
-    insertRow,
-    insertRows,
     prepareStatement,
+    queueRows,
 } from "../database/statements.js";
 import { createForbiddenError, HttpError } from "../http/errors.js";
 import { findPromotions } from "../promotions/promotions.js";
@@ -147,10 +146,8 @@ const createSale = async (tx, user, input, context) => {
         throw new RuleError(conflicts[0].kind, conflicts[0].message);
     }
 
-    await Promise.all([
-        insertRow(tx, "sales", saleRow),
-        insertRows(tx, "sale_lines", lineRows),
-    ]);
+    queueRows(tx, "sales", [saleRow]);
+    queueRows(tx, "sale_lines", lineRows);
     if (needsApproval) {
         return {
             ...sale,

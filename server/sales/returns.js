@@ -9,13 +9,13 @@ import { getBusinessDay } from "../clock.js";
 import { insertRow, insertRows } from "../database/statements.js";
 import { assertBranchAccess } from "../http/access.js";
 import { requireRecord } from "../http/errors.js";
-import { recordReportEvent } from "../reports/rollup.js";
+import { queueReportEvent } from "../reports/rollup.js";
 import { assertShiftOpen, lockShift } from "../shifts/shifts.js";
 import { moveStock } from "../stock/moveStock.js";
 import {
     flagSale,
-    insertSalePayments,
     postSaleToAccount,
+    queueSalePayments,
     signalSaleChange,
 } from "./postSale.js";
 import { loadSale, lockSale } from "./saleQueries.js";
@@ -137,7 +137,7 @@ export const createReturn = async (
         businessDay: getBusinessDay(tx.now, user.timeZone),
     });
     await insertRows(tx, "return_lines", returnLines);
-    await insertSalePayments(tx, sale, refunds, {
+    queueSalePayments(tx, sale, refunds, {
         ...sharedFields,
         kind: "refund",
         returnId: id,
@@ -151,7 +151,7 @@ export const createReturn = async (
         changes: buildReturnMovements(returnLines, { branchId, reason }),
         refId: saleId,
     });
-    await recordReportEvent(tx, {
+    queueReportEvent(tx, {
         orgId: sale.orgId,
         kind: "return",
         refId: id,

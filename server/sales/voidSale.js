@@ -5,13 +5,13 @@ import { sumPaymentsByMethod } from "../../rules/payments.js";
 import { findVoidObstacle } from "../../rules/refunds.js";
 import { updateRow } from "../database/statements.js";
 import { assertBranchAccess } from "../http/access.js";
-import { recordReportEvent } from "../reports/rollup.js";
+import { queueReportEvent } from "../reports/rollup.js";
 import { moveStock } from "../stock/moveStock.js";
 import {
     buildStockChanges,
     flagSale,
-    insertSalePayments,
     postSaleToAccount,
+    queueSalePayments,
     signalSaleChange,
 } from "./postSale.js";
 import { lockSale } from "./saleQueries.js";
@@ -34,7 +34,7 @@ export const voidSale = async (tx, user, saleId, { reason }, { manager }) => {
         amount: Big(amount).neg(),
         tendered: Big(tendered).neg(),
     }));
-    await insertSalePayments(tx, sale, reversals, {
+    queueSalePayments(tx, sale, reversals, {
         kind: "void",
         userId: manager.id,
         createdAt: tx.now,
@@ -51,7 +51,7 @@ export const voidSale = async (tx, user, saleId, { reason }, { manager }) => {
         })),
         refId: saleId,
     });
-    await recordReportEvent(tx, {
+    queueReportEvent(tx, {
         orgId: sale.orgId,
         kind: "void",
         refId: saleId,

@@ -6,7 +6,7 @@ import {
     createShortageError,
     getAvailableQuantity,
 } from "../../rules/stock.js";
-import { insertRows, prepareStatement } from "../database/statements.js";
+import { prepareStatement, queueRows } from "../database/statements.js";
 import { alertLowStock } from "./lowStock.js";
 
 const getLevelKey = ({ productId, branchId }) => `${productId} ${branchId}`;
@@ -187,7 +187,7 @@ export const moveStock = async (
         userId: user.id,
         createdAt: occurredAt ?? tx.now,
     };
-    await insertRows(
+    queueRows(
         tx,
         "stock_movements",
         buildMovementRows(movements, levels, sharedFields),

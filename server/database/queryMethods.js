@@ -1,0 +1,24 @@
+import { toFieldName } from "./naming.js";
+
+/** `queryRows` and `queryRow` give camelCase fields; `execute` gives the row count. */
+export const createQueryMethods = runQuery => {
+    const queryRows = async ({ name, text, values }) => {
+        const result = await runQuery({ name, text, values, rowMode: "array" });
+        const fieldNames = result.fields.map(column =>
+            toFieldName(column.name),
+        );
+        return result.rows.map(cells => {
+            const row = {};
+            fieldNames.forEach((fieldName, index) => {
+                row[fieldName] = cells[index];
+            });
+            return row;
+        });
+    };
+    return {
+        queryRows,
+        queryRow: async query => (await queryRows(query))[0] ?? null,
+        execute: async ({ name, text, values }) =>
+            (await runQuery({ name, text, values })).rowCount,
+    };
+};

@@ -2,7 +2,7 @@ import sql from "sql-template-tag";
 import { isLowStock } from "../../rules/stock.js";
 import { queryPage } from "../database/pagination.js";
 import { buildSearchCondition } from "../database/statements.js";
-import { getScopedBranchIds, redactCosts } from "../http/access.js";
+import { getScopedBranchIds, redactCost } from "../http/access.js";
 import { requireRecord } from "../http/errors.js";
 import { hasProductHistory } from "./products.js";
 
@@ -27,7 +27,7 @@ const addStockLevels = async (db, user, products, query) => {
         group by position
         order by position`);
     return products.map((product, index) => ({
-        ...redactCosts(user, product, ["cost"]),
+        ...redactCost(user, product, "cost"),
         ...addLowFlag(levels[index]),
     }));
 };

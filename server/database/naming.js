@@ -3,10 +3,12 @@ import { camelCase, snakeCase } from "change-case";
 const memoizeConversion = convertName => {
     const cache = new Map();
     return name => {
-        if (!cache.has(name)) {
-            cache.set(name, convertName(name, cache.size));
+        let converted = cache.get(name);
+        if (converted === undefined) {
+            converted = convertName(name, cache.size);
+            cache.set(name, converted);
         }
-        return cache.get(name);
+        return converted;
     };
 };
 

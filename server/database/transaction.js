@@ -76,10 +76,10 @@ export const runTransaction = async ({ pool, clock, events }, callback) => {
     let result;
     try {
         result = await callback({
-            ...createQueryMethods(transaction.runQuery),
             now: clock.getTime(),
             queueInsert: transaction.queueInsert,
             queueSignal: signal => signals.push(signal),
+            ...createQueryMethods(transaction.runQuery),
         });
         await transaction.commit();
     } catch (error) {

@@ -34,13 +34,8 @@ export const requireBranchRecord = (user, record, recordName) => {
 export const getScopedBranchIds = (user, query) =>
     query.branchId ? [query.branchId] : user.branchIds;
 
-/** Returns `record` without `costFields`, unless the user may see costs. */
-export const redactCosts = (user, record, costFields) =>
+/** Returns `record` without its `costField`, unless the user may see costs. */
+export const redactCost = (user, record, costField) =>
     hasPermission(user, "costs.view")
         ? record
-        : {
-              ...record,
-              ...Object.fromEntries(
-                  costFields.map(field => [field, undefined]),
-              ),
-          };
+        : { ...record, [costField]: undefined };

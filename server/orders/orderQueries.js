@@ -9,7 +9,7 @@ import {
 import { hasPermission } from "../../rules/permissions.js";
 import { queryPage } from "../database/pagination.js";
 import { buildOptionalFilter } from "../database/statements.js";
-import { getScopedBranchIds, redactCosts } from "../http/access.js";
+import { getScopedBranchIds, redactCost } from "../http/access.js";
 import { createForbiddenError, requireRecord } from "../http/errors.js";
 
 const buildOrderQuery = user => sql`
@@ -47,7 +47,7 @@ export const getOrder = async (db, user, orderId) => {
     ]);
     return {
         ...order,
-        lines: lines.map(line => redactCosts(user, line, ["unitCost"])),
+        lines: lines.map(line => redactCost(user, line, "unitCost")),
         timeline,
     };
 };

@@ -30,7 +30,7 @@ export const priceSaleInput = (input, { products, promotions }) => {
         const promotion = line.promotionId
             ? requireRecord(promotionsById.get(line.promotionId), "promotion")
             : null;
-        return { ...line, product, promotion, taxRate: product.taxRate };
+        return { product, promotion, taxRate: product.taxRate, ...line };
     });
     return priceCart({ lines, discount: input.discount });
 };
@@ -96,18 +96,18 @@ export const buildSale = ({
         buildLineRow(line, lineIndex, input.id),
     );
     const sale = {
-        ...saleRow,
         userName: shift.userName,
         customerName: customer?.name ?? null,
         shiftStatus: shift.status,
         voidReason: null,
         lines: lineRows.map(lineRow => {
             const { name, sku, unit } = cart.lines[lineRow.lineIndex].product;
-            return { ...lineRow, name, sku, unit, returnedQty: NO_QUANTITY };
+            return { name, sku, unit, returnedQty: NO_QUANTITY, ...lineRow };
         }),
         payments: settlement.payments,
         returns: [],
         approval: null,
+        ...saleRow,
     };
     return { saleRow, lineRows, sale };
 };

@@ -9,7 +9,7 @@ import { moveStock } from "../stock/moveStock.js";
 import { buildShortageFlags } from "../stock/shortageFlags.js";
 
 export const flagSale = (tx, sale, flags) =>
-    raiseFlags(tx, { ...sale, refId: sale.id }, flags);
+    raiseFlags(tx, { refId: sale.id, ...sale }, flags);
 
 export const signalSaleChange = (tx, { orgId, branchId }) =>
     tx.queueSignal({ topic: "sales", orgId, branchId });

@@ -53,7 +53,7 @@ const loadSaleContext = async (tx, user, input) => {
         ),
         findPromotions(tx, user, promotionIds),
     ]);
-    return { ...idState, shift, products, promotions };
+    return { shift, products, promotions, ...idState };
 };
 
 const assertShiftAcceptsSale = (user, shift, input) => {

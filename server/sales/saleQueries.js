@@ -8,7 +8,7 @@ import {
 } from "../database/statements.js";
 import {
     getScopedBranchIds,
-    redactCosts,
+    redactCost,
     requireBranchRecord,
 } from "../http/access.js";
 import { lockShift } from "../shifts/shifts.js";
@@ -28,14 +28,15 @@ const getSaleRow = async (db, user, saleId) =>
         "sale",
     );
 
-const presentSaleRow = ({ pendingPayments: _pendingPayments, ...sale }) => ({
-    ...sale,
+const presentSaleRow = sale => ({
     receiptCode: getReceiptCode(sale.id),
+    ...sale,
+    pendingPayments: undefined,
 });
 
 export const presentSale = (user, sale) => ({
     ...presentSaleRow(sale),
-    lines: sale.lines.map(line => redactCosts(user, line, ["unitCost"])),
+    lines: sale.lines.map(line => redactCost(user, line, "unitCost")),
 });
 
 /** Loads a sale with its lines, payments, returns and approval request. Costs are not redacted. */

@@ -21,6 +21,7 @@ const sumChangesByLevel = changes => {
             branchId,
             quantity: Big(quantity).plus(previous?.quantity ?? 0),
             reserved: Big(reserved).plus(previous?.reserved ?? 0),
+            initialMinimum: change.initialMinimum ?? 0,
         });
     }
     return netChanges;
@@ -32,10 +33,10 @@ const updateLevels = async (tx, changes) => {
     const rows = [...netChanges.values()];
     const levels = await tx.queryRows(
         prepareStatement(sql`
-            insert into stock (product_id, branch_id, quantity, reserved, updated_at)
+            insert into stock (product_id, branch_id, quantity, reserved, min_quantity, updated_at)
             select *, ${tx.now}::timestamptz
             from json_to_recordset(${JSON.stringify(rows)})
-                as change ("productId" uuid, "branchId" uuid, quantity numeric, reserved numeric)
+                as change ("productId" uuid, "branchId" uuid, quantity numeric, reserved numeric, "initialMinimum" numeric)
             order by 1, 2
             on conflict (product_id, branch_id) do update
             set quantity = stock.quantity + excluded.quantity,
@@ -44,8 +45,8 @@ const updateLevels = async (tx, changes) => {
             returning product_id, branch_id, quantity, reserved, min_quantity, counted_at, low_alert_day`),
     );
     return levels.map(level => ({
-        ...level,
         netChange: netChanges.get(getLevelKey(level)),
+        ...level,
     }));
 };
 
@@ -138,7 +139,8 @@ const mergeLevels = levels => [
  * shift, sale, order, product or customer lock.
  *
  * Each of `changes` is `{productId, branchId}` with a movement (`type`, signed `quantity`,
- * `reason?`, `id?`), a signed change of `reserved`, or both.
+ * `reason?`, `id?`), a signed change of `reserved`, or both. `initialMinimum` is the minimum
+ * of a level that the change creates.
  *
  * `onShortage` is "refuse" (409 past what is available), "adjust" (an adjustment goes in
  * first, so stock stops at 0) or "allow". `occurredAt` backdates an offline sale.

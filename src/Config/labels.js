@@ -1,8 +1,7 @@
 import Big from "big.js";
 import { formatQuantity } from "../../rules/format.js";
 import { PAYMENT_METHOD_LABELS } from "../../rules/payments.js";
-
-export const DEFAULT_UNIT = "each";
+import { DEFAULT_UNIT } from "../../rules/products.js";
 
 export const SALE_STATUS_BADGES = {
     completed: { label: "Completed", tone: "success" },

@@ -43,9 +43,9 @@ const applyPage = ({ tables, manifest }, page) => {
     for (const [name, rows] of Object.entries(page.tables)) {
         tables[name].upsertRows(
             rows.map(row => ({
-                ...row,
                 generation,
-                ...(name === "stock" && { low: isLowStock(row) }),
+                low: name === "stock" ? isLowStock(row) : undefined,
+                ...row,
             })),
         );
         next.loadedCount += rows.length;

@@ -1,3 +1,4 @@
+import { DEFAULT_UNIT } from "../../../rules/products.js";
 import { isLowStock } from "../../../rules/stock.js";
 import { buildProductKeys } from "../../catalogue/products.js";
 import { insertRows } from "../../database/statements.js";
@@ -31,7 +32,7 @@ const buildProductRow = ({ id, record }, orgId) => ({
     price: record.price,
     barcode: record.barcode ?? null,
     category: record.category ?? null,
-    unit: record.unit ?? "each",
+    unit: record.unit ?? DEFAULT_UNIT,
     cost: record.cost ?? 0,
     taxRate: record.taxRate ?? 0,
     archived: record.archived ?? false,
@@ -39,13 +40,17 @@ const buildProductRow = ({ id, record }, orgId) => ({
 });
 
 const writeStock = async (tx, { user, branchId }, entries) => {
-    if (entries.some(entry => entry.changesMinimum)) {
-        // Passing every entry takes all the stock locks in one ordered pass.
+    // moveStock creates a new product's level with its minimum, in one write.
+    const minimumEntries = entries.filter(
+        entry => !(entry.isNew && entry.opensStock),
+    );
+    if (minimumEntries.some(entry => entry.changesMinimum)) {
+        // Passing unchanged minimums too takes all the stock locks in one ordered pass.
         await setMinimumQuantities(
             tx,
             user,
             branchId,
-            entries.map(({ id, minQuantity }) => ({
+            minimumEntries.map(({ id, minQuantity }) => ({
                 productId: id,
                 minQuantity,
             })),
@@ -53,12 +58,13 @@ const writeStock = async (tx, { user, branchId }, entries) => {
     }
     const changes = entries
         .filter(entry => entry.opensStock)
-        .map(({ id, record }) => ({
+        .map(({ id, record, minQuantity }) => ({
             productId: id,
             branchId,
             type: "in",
             quantity: record.quantity,
             reason: "Opening stock",
+            initialMinimum: minQuantity,
         }));
     if (changes.length > 0) {
         await moveStock(tx, user, {

@@ -1,3 +1,4 @@
+import { DEFAULT_UNIT } from "../../../rules/products.js";
 import { productFormSchema } from "../../../rules/schemas/products.js";
 import {
     createProduct,
@@ -15,7 +16,7 @@ import {
     RetireButton,
     Row,
 } from "../../Components/index.js";
-import { DEFAULT_UNIT, toInputText } from "../../Config/labels.js";
+import { toInputText } from "../../Config/labels.js";
 import { useSession } from "../../Hooks/useSession.js";
 import { useSubmitForm } from "../../Hooks/useSubmitForm.js";
 

@@ -3,6 +3,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatQuantity } from "../../../rules/format.js";
 import { toQuantity } from "../../../rules/money.js";
+import { DEFAULT_UNIT } from "../../../rules/products.js";
 import {
     Badge,
     Card,
@@ -11,7 +12,7 @@ import {
     Text,
     Touchable,
 } from "../../Components/index.js";
-import { DEFAULT_UNIT, describeDiscount } from "../../Config/labels.js";
+import { describeDiscount } from "../../Config/labels.js";
 import { sizes, space } from "../../Config/theme.js";
 import { useSession } from "../../Hooks/useSession.js";
 import { updateCartLine } from "../../stores/cartStore.js";

@@ -1,3 +1,4 @@
+import { DEFAULT_UNIT } from "../../../rules/products.js";
 import { rankPromotions } from "../../../rules/promotions.js";
 import { cartLineFormSchema } from "../../../rules/schemas/sales.js";
 import {
@@ -6,11 +7,7 @@ import {
     FormSheet,
     FormText,
 } from "../../Components/index.js";
-import {
-    DEFAULT_UNIT,
-    toInputText,
-    toRecordOptions,
-} from "../../Config/labels.js";
+import { toInputText, toRecordOptions } from "../../Config/labels.js";
 import { useCatalogue } from "../../Hooks/useCatalogue.js";
 import { useQuote } from "../../Hooks/useQuote.js";
 import { applyLineChanges, updateCartLine } from "../../stores/cartStore.js";

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import Chip from "./Chip.jsx";
+import OptionChip from "./OptionChip.jsx";
 import Row from "./Row.jsx";
 
 const toggleValue = (values, value) =>
@@ -22,20 +22,18 @@ const ChipGroup = ({ label, options, value, onChange, scrolls }) => {
                     ? value.includes(option.value)
                     : value === option.value;
                 return (
-                    <Chip
+                    <OptionChip
                         key={String(option.value)}
                         role={isMultiple ? "checkbox" : "radio"}
-                        aria-checked={isSelected}
                         label={option.label}
                         icon={option.icon}
                         isSelected={isSelected}
-                        onPress={() =>
-                            onChange(
-                                isMultiple
-                                    ? toggleValue(value, option.value)
-                                    : option.value,
-                            )
+                        nextValue={
+                            isMultiple
+                                ? toggleValue(value, option.value)
+                                : option.value
                         }
+                        onChange={onChange}
                     />
                 );
             })}

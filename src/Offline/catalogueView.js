@@ -1,6 +1,6 @@
 import { toQuantity } from "../../rules/money.js";
 import { normalizeBarcode, normalizeSku } from "../../rules/products.js";
-import { splitSearchTerms } from "../../rules/text.js";
+import { buildSearchIndex } from "./searchIndex.js";
 
 const ZERO = toQuantity(0);
 const NO_STOCK = {
@@ -9,10 +9,6 @@ const NO_STOCK = {
     minQuantity: ZERO,
     low: true,
 };
-
-// searchText starts with the lower-cased name, and compares far faster than a collator.
-const sortByName = rows =>
-    rows.sort((left, right) => (left.searchText < right.searchText ? -1 : 1));
 
 const indexByCode = products => {
     const byBarcode = new Map();
@@ -35,25 +31,13 @@ const collectCategories = products =>
 
 const searchTable = (
     table,
-    { text = "", archived = false, limit = Infinity },
-    isIncluded = () => true,
-) => {
-    const terms = splitSearchTerms(text);
-    const matches = [];
-    for (const row of table.getDerived(sortByName)) {
-        if (
-            row.archived === archived &&
-            terms.every(term => row.searchText.includes(term)) &&
-            isIncluded(row)
-        ) {
-            matches.push(row);
-        }
-        if (matches.length === limit) {
-            break;
-        }
-    }
-    return matches;
-};
+    { text = "", archived = false, limit },
+    matchesFilter = () => true,
+) =>
+    table.getDerived(buildSearchIndex)(text, {
+        limit,
+        isIncluded: row => row.archived === archived && matchesFilter(row),
+    });
 
 /** Read-only queries over the cached tables. None of them waits for the network. */
 export const createCatalogueView = ({

@@ -10,9 +10,11 @@ const EMPTY_TILL = { cart: EMPTY_CART, parkedCarts: [], lastSale: null };
 /** One till for each user and branch, so a colleague signing in neither sees nor loses a cart. */
 export const useCartStore = create(() => ({ tills: {} }));
 
-export const useTill = () => {
+export const useTill = selectValue => {
     const scopeKey = useSessionStore(getScopeKey);
-    return useCartStore(({ tills }) => tills[scopeKey] ?? EMPTY_TILL);
+    return useCartStore(({ tills }) =>
+        selectValue(tills[scopeKey] ?? EMPTY_TILL),
+    );
 };
 
 const updateTill = buildChanges =>

@@ -7,7 +7,7 @@ import { getDiscountDefaults, toDiscount, useCartForm } from "./useCartForm.js";
 const CartDiscountSheet = ({ onClose }) => {
     const form = useCartForm({
         schema: discountFormSchema,
-        defaultValues: getDiscountDefaults(useTill().cart.discount),
+        defaultValues: getDiscountDefaults(useTill(till => till.cart.discount)),
         applyValues: (cart, values) => ({
             ...cart,
             discount: toDiscount(values),

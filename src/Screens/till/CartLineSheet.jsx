@@ -9,11 +9,11 @@ import {
 } from "../../Components/index.js";
 import { toInputText, toRecordOptions } from "../../Config/labels.js";
 import { useCatalogue } from "../../Hooks/useCatalogue.js";
-import { useQuote } from "../../Hooks/useQuote.js";
 import { applyLineChanges, updateCartLine } from "../../stores/cartStore.js";
 import { getServerTime } from "../../stores/connectionStore.js";
 import DiscountFields from "./DiscountFields.jsx";
 import { getDiscountDefaults, toDiscount, useCartForm } from "./useCartForm.js";
+import { useQuote } from "./useQuote.js";
 
 const BEST_PROMOTION = "best";
 

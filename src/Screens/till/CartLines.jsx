@@ -1,26 +1,33 @@
 import Big from "big.js";
+import { ScrollView, StyleSheet } from "react-native";
 import { toMoney } from "../../../rules/money.js";
-import { RecordList, StateMessage } from "../../Components/index.js";
+import { StateMessage } from "../../Components/index.js";
+import { sizes, space } from "../../Config/theme.js";
 import { useCatalogue } from "../../Hooks/useCatalogue.js";
 import CartLineRow from "./CartLineRow.jsx";
+import { useQuote } from "./useQuote.js";
 
-const getLineKey = line => line.productId;
-
-const CartLines = ({ lines, onOpenSheet }) => {
+// Not virtualized: a scan then renders one row and measures none.
+const CartLines = ({ onOpenSheet }) => {
     const catalogue = useCatalogue();
+    const { lines } = useQuote().quote;
+    if (lines.length === 0) {
+        return (
+            <StateMessage
+                icon="shopping-cart"
+                title="The cart is empty"
+                message="Scan a product, or tap one in the list."
+            />
+        );
+    }
     return (
-        <RecordList
-            records={lines}
-            getKey={getLineKey}
-            emptyState={
-                <StateMessage
-                    icon="shopping-cart"
-                    title="The cart is empty"
-                    message="Scan a product, or tap one in the list."
-                />
-            }
-            renderRecord={line => (
+        <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.lines}
+        >
+            {lines.map(line => (
                 <CartLineRow
+                    key={line.productId}
                     product={line.product}
                     qty={line.qty}
                     amount={toMoney(
@@ -31,9 +38,17 @@ const CartLines = ({ lines, onOpenSheet }) => {
                     isLow={catalogue.getStock(line.productId).low}
                     onOpenSheet={onOpenSheet}
                 />
-            )}
-        />
+            ))}
+        </ScrollView>
     );
 };
+
+const styles = StyleSheet.create({
+    lines: {
+        paddingHorizontal: space.md,
+        paddingVertical: sizes.cardGap,
+        gap: space.sm,
+    },
+});
 
 export default CartLines;

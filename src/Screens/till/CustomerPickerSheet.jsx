@@ -12,7 +12,7 @@ import CustomerList from "../customers/CustomerList.jsx";
 
 const CustomerPickerSheet = ({ onClose }) => {
     const navigation = useNavigation();
-    const { cart } = useTill();
+    const cart = useTill(till => till.cart);
     const [text, setText] = useState("");
     const attachCustomer = customerId => {
         setCartCustomer(customerId);

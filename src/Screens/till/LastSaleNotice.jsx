@@ -10,7 +10,7 @@ import WaitingSaleNotice from "./WaitingSaleNotice.jsx";
 /** The outcome of the last sale, shown until the next one starts so that it never holds the till up. */
 const LastSaleNotice = () => {
     const { formatMoney } = useSession();
-    const { lastSale: sale } = useTill();
+    const sale = useTill(till => till.lastSale);
     const shareReceipt = useSharePdf(session => buildReceipt(sale, session));
     if (!sale) {
         return null;

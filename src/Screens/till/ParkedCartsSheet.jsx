@@ -12,7 +12,7 @@ const PREVIEW_LINE_COUNT = 3;
 
 const ParkedCartsSheet = ({ onClose }) => {
     const { formatMoney } = useSession();
-    const { parkedCarts } = useTill();
+    const parkedCarts = useTill(till => till.parkedCarts);
     const catalogue = useCatalogue();
     return (
         <Sheet title="Parked carts" onClose={onClose}>

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
     ChipGroup,
-    ProductList,
     ProductSearchBar,
     Screen,
     Toolbar,
@@ -11,62 +10,81 @@ import {
 import { palette, sizes } from "../../Config/theme.js";
 import { useCatalogue } from "../../Hooks/useCatalogue.js";
 import { useProductSearch } from "../../Hooks/useProductSearch.js";
-import { useQuote } from "../../Hooks/useQuote.js";
-import { addToCart } from "../../stores/cartStore.js";
+import { addToCart, useCartStore, useTill } from "../../stores/cartStore.js";
 import CartLines from "./CartLines.jsx";
 import CheckoutBar from "./CheckoutBar.jsx";
 import LastSaleNotice from "./LastSaleNotice.jsx";
+import TillProducts from "./TillProducts.jsx";
 import TillSheet from "./TillSheet.jsx";
 
+// The other tabs are categories. The automatic one shows the cart if it has lines, and else all products.
+const AUTOMATIC_TAB = Symbol("automatic");
 const CART_TAB = Symbol("cart");
 const ALL_PRODUCTS_TAB = null;
-const NO_PRODUCTS = {
-    icon: "package",
-    title: "No products yet",
-    message: "A manager can add or import them under Products.",
+
+const resolveTab = (chosenTab, { hasLines, isWide }) => {
+    if (chosenTab !== AUTOMATIC_TAB && chosenTab !== CART_TAB) {
+        return chosenTab;
+    }
+    return !isWide && (hasLines || chosenTab === CART_TAB)
+        ? CART_TAB
+        : ALL_PRODUCTS_TAB;
 };
 
 const Till = () => {
     const navigation = useNavigation();
     const isWide = useWindowDimensions().width >= sizes.wideScreen;
     const categories = useCatalogue().listCategories();
-    const { cart, quote, customer } = useQuote();
+    const hasLines = useTill(till => till.cart.lines.length > 0);
     const search = useProductSearch();
-    const [chosenTab, setTab] = useState(CART_TAB);
+    const [chosenTab, setTab] = useState(AUTOMATIC_TAB);
     const [sheet, setSheet] = useState(null);
 
-    const hasLines = cart.lines.length > 0;
-    const hasCartTab = hasLines && !isWide;
-    const tab =
-        chosenTab === CART_TAB && !hasCartTab ? ALL_PRODUCTS_TAB : chosenTab;
+    const { clearText, inputRef } = search;
     const isSearching = search.text !== "";
-    const tabs = useMemo(
-        () => [
-            ...(hasCartTab
-                ? [{ value: CART_TAB, label: "Cart", icon: "shopping-cart" }]
-                : []),
-            { value: ALL_PRODUCTS_TAB, label: "All" },
-            ...categories.map(category => ({
-                value: category,
-                label: category,
-            })),
-        ],
-        [hasCartTab, categories],
+    const tab = isSearching
+        ? ALL_PRODUCTS_TAB
+        : resolveTab(chosenTab, { hasLines, isWide });
+    const tabs = [
+        ...(isWide
+            ? []
+            : [{ value: CART_TAB, label: "Cart", icon: "shopping-cart" }]),
+        { value: ALL_PRODUCTS_TAB, label: "All" },
+        ...categories.map(category => ({ value: category, label: category })),
+    ];
+
+    // A search or a scan returns to the cart; browsing stays on the list for the next tap.
+    const addFoundProduct = useCallback(
+        product => {
+            addToCart(product);
+            clearText();
+            setTab(AUTOMATIC_TAB);
+        },
+        [clearText],
+    );
+    const addBrowsedProduct = useCallback(
+        product => {
+            addToCart(product);
+            setTab(tab);
+        },
+        [tab],
     );
 
-    // Browsing stays on the list for the next tap; a search or a scan returns to the cart.
-    const addProduct = (product, nextTab) => {
-        addToCart(product);
-        search.clearText();
-        setTab(nextTab);
-    };
+    // Otherwise the Enter that ends the next scan would press the button that changed the cart.
+    useEffect(
+        () =>
+            useCartStore.subscribe(
+                () =>
+                    !sheet &&
+                    navigation.isFocused() &&
+                    inputRef.current?.focus(),
+            ),
+        [sheet, navigation, inputRef],
+    );
 
-    const cartLines = <CartLines lines={quote.lines} onOpenSheet={setSheet} />;
+    const cartLines = <CartLines onOpenSheet={setSheet} />;
     const checkout = (
         <CheckoutBar
-            cart={cart}
-            quote={quote}
-            customer={customer}
             onOpenSheet={setSheet}
             onCharge={() => navigation.navigate("Payment")}
         />
@@ -89,36 +107,29 @@ const Till = () => {
                     <Toolbar>
                         <ProductSearchBar
                             search={search}
-                            focusKey={`${cart.id} ${String(tab)}`}
+                            focusKey={String(tab)}
                             isPaused={Boolean(sheet)}
-                            onProduct={product => addProduct(product, CART_TAB)}
+                            onProduct={addFoundProduct}
                         />
                         <ChipGroup
                             label="Show"
                             scrolls
                             options={tabs}
-                            value={isSearching ? ALL_PRODUCTS_TAB : tab}
+                            value={tab}
                             onChange={setTab}
                         />
                         <LastSaleNotice />
                     </Toolbar>
-                    {tab === CART_TAB && !isSearching ? (
+                    {tab === CART_TAB ? (
                         cartLines
                     ) : (
-                        <ProductList
+                        <TillProducts
                             text={search.text}
-                            category={isSearching ? null : tab}
-                            empty={NO_PRODUCTS}
-                            getCartQty={productId =>
-                                cart.lines.find(
-                                    line => line.product.id === productId,
-                                )?.qty
-                            }
-                            onSelect={product =>
-                                addProduct(
-                                    product,
-                                    isSearching ? CART_TAB : tab,
-                                )
+                            category={tab}
+                            onSelect={
+                                isSearching
+                                    ? addFoundProduct
+                                    : addBrowsedProduct
                             }
                         />
                     )}

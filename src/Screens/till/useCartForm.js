@@ -22,7 +22,7 @@ export const toDiscount = ({ kind, value }) =>
 /** A form that edits the cart through `applyValues(cart, values)`, if the result passes the discount rules. */
 export const useCartForm = ({ applyValues, ...formOptions }) => {
     const { user } = useSession();
-    const { cart } = useTill();
+    const cart = useTill(till => till.cart);
     const catalogue = useCatalogue();
     const saveCart = values => {
         const editedCart = applyValues(cart, values);

@@ -7,11 +7,11 @@ import { PAYMENT_METHODS } from "../../../rules/payments.js";
 import { defineMoney } from "../../../rules/schemas/decimalFields.js";
 import { useRuntime } from "../../Config/runtimeContext.js";
 import { useAction } from "../../Hooks/useAction.js";
-import { useQuote } from "../../Hooks/useQuote.js";
 import { useSession } from "../../Hooks/useSession.js";
 import { prepareSale, reviewPayment } from "../../Offline/checkout.js";
 import { finishCart, renewCartId } from "../../stores/cartStore.js";
 import { getServerTime } from "../../stores/connectionStore.js";
+import { useQuote } from "./useQuote.js";
 
 export const SPLIT = "split";
 

@@ -1,12 +1,12 @@
 import { useMemo } from "react";
-import { quoteCart } from "../Offline/checkout.js";
-import { useTill } from "../stores/cartStore.js";
-import { getServerTime } from "../stores/connectionStore.js";
-import { useCatalogue } from "./useCatalogue.js";
+import { useCatalogue } from "../../Hooks/useCatalogue.js";
+import { quoteCart } from "../../Offline/checkout.js";
+import { useTill } from "../../stores/cartStore.js";
+import { getServerTime } from "../../stores/connectionStore.js";
 
 /** Returns the cart in hand with its prices and its customer. */
 export const useQuote = () => {
-    const { cart } = useTill();
+    const cart = useTill(till => till.cart);
     const catalogue = useCatalogue();
     return useMemo(
         () => ({

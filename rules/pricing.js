@@ -12,7 +12,7 @@ import {
 import { hasPermission } from "./permissions.js";
 import { calculatePromotionDiscount } from "./promotions.js";
 
-export const CASHIER_DISCOUNT_CAP_PERCENT = 20;
+const CASHIER_DISCOUNT_CAP_PERCENT = 20;
 export const DISCOUNT_CAP_MESSAGE = `A discount above ${CASHIER_DISCOUNT_CAP_PERCENT}% needs a manager.`;
 
 const ZERO = Big(0);

@@ -22,3 +22,12 @@ export const getBusinessDay = (time, timeZone) => {
     }
     return dayFormatters.get(timeZone).format(time);
 };
+
+/** Returns the first instant of `day` in `timeZone`. Every UTC offset is a multiple of 15 minutes, up to 14 hours. */
+export const getDayStart = (day, timeZone) => {
+    let time = addMinutes(new Date(day), -14 * 60);
+    while (getBusinessDay(time, timeZone) < day) {
+        time = addMinutes(time, 15);
+    }
+    return time;
+};

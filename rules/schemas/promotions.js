@@ -5,6 +5,7 @@ import { defineMoney, definePercent } from "./decimalFields.js";
 import {
     defineBoolean,
     defineChoice,
+    defineDay,
     defineId,
     defineInteger,
     defineList,
@@ -43,11 +44,16 @@ export const promotionSchema = object({
         requireField(defineId("Product")),
         MAX_LINE_COUNT,
     ).nullable(),
-    startsAt: requireField(defineTimestamp("Start")),
-    endsAt: requireField(defineTimestamp("End")).test({
-        message: "The end cannot be before the start.",
-        test: (endsAt, { parent }) =>
-            !(new Date(endsAt) < new Date(parent.startsAt)),
+    // Each end is an instant, or a day in the organization's time zone.
+    firstDay: defineDay("First day"),
+    lastDay: defineDay("Last day"),
+    startsAt: defineTimestamp("Start").when("firstDay", {
+        is: undefined,
+        then: requireField,
+    }),
+    endsAt: defineTimestamp("End").when("lastDay", {
+        is: undefined,
+        then: requireField,
     }),
     active: defineBoolean("Active").default(true),
 });

@@ -72,6 +72,9 @@ export const saleQuerySchema = branchPageQuerySchema.shape({
 export const refusedSaleSchema = object({
     id: requireField(defineId("Sale id")),
     branchId: requireField(defineId("Branch")),
+    shiftId: defineId("Shift"),
+    customerId: saleSchema.fields.customerId,
+    createdAt: saleSchema.fields.createdAt,
     total: requireField(defineMoney("Total")),
     reason: requireField(defineReason()),
     description: requireField(defineText("Description", MAX_JSON_BYTES)),

@@ -6,7 +6,7 @@ import { HttpError } from "../http/errors.js";
 import { enqueueJob } from "../jobs/queue.js";
 import { setPassword } from "./credentials.js";
 import { hashPassword, verifyPassword } from "./passwords.js";
-import { verifyWithThrottle } from "./throttle.js";
+import { getResetThrottleKey, verifyWithThrottle } from "./throttle.js";
 
 const CODE_LENGTH = 8;
 const CODE_LIFETIME_MINUTES = 15;
@@ -66,23 +66,27 @@ export const sendResetCode = async ({ db, mailer }, { email }) => {
     }
 };
 
-export const resetPassword = async (
-    db,
-    { email, code, password },
-    ipAddress,
-) => {
-    const reset = await db.queryRow(sql`
+const spendAttempt = (db, email) =>
+    db.queryRow(sql`
         update password_resets set attempt_count = attempt_count + 1
         where user_id = (select id from users where email = ${email} and not disabled)
             and attempt_count < ${MAX_ATTEMPT_COUNT}
             and created_at > ${addMinutes(db.now, -CODE_LIFETIME_MINUTES)}
         returning user_id, code_hash`);
-    const digits = code.replace(/[\s-]/g, "");
-    if (
-        !(await verifyWithThrottle(db, { email, ipAddress }, () =>
-            verifyPassword(digits, reset?.codeHash),
-        ))
-    ) {
+
+export const resetPassword = async (
+    db,
+    { email, code, password },
+    ipAddress,
+) => {
+    let reset;
+    // Counted apart from sign-in failures, or forgetting a password would block resetting it.
+    const attempt = { email: getResetThrottleKey(email), ipAddress };
+    const isValid = await verifyWithThrottle(db, attempt, async () => {
+        reset = await spendAttempt(db, email);
+        return verifyPassword(code.replace(/[\s-]/g, ""), reset?.codeHash);
+    });
+    if (!isValid) {
         throw createInvalidCodeError();
     }
     await db.runTransaction(async tx => {

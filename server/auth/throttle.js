@@ -43,8 +43,12 @@ export const verifyWithThrottle = async (db, attempt, verifySecret) => {
     return isValid;
 };
 
+export const getResetThrottleKey = email => `reset ${email}`;
+
 export const clearFailures = (db, email) =>
-    db.execute(sql`delete from sign_in_failures where email = ${email}`);
+    db.execute(
+        sql`delete from sign_in_failures where email in (${email}, ${getResetThrottleKey(email)})`,
+    );
 
 export const deleteOldFailures = ({ db }) =>
     db.execute(

@@ -8,7 +8,7 @@ const REFUSED_USER_HINT = `Run "sudo -u postgres createuser --createdb ${pg.defa
 const AUTHORIZATION_CODES = ["28000", "28P01", "42501"];
 
 /** Describes `error` in one line, with the remedy if PostgreSQL is down or refuses the user. */
-export const describeFailure = error => {
+const describeFailure = error => {
     if (error.code === "ECONNREFUSED" || error.syscall === "connect") {
         return `Cannot connect to PostgreSQL (${error.code}). ${NOT_RUNNING_HINT}`;
     }

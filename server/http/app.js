@@ -29,6 +29,13 @@ export const buildApp = async services => {
     }
     app.decorateRequest("user", null);
     app.decorateRequest("manager", null);
+    // Fastify's own parser refuses an empty body, which is how many clients send an action.
+    const parseJson = app.getDefaultJsonParser("error", "error");
+    app.addContentTypeParser(
+        "application/json",
+        { parseAs: "string" },
+        (request, text, done) => parseJson(request, text || "{}", done),
+    );
     app.setErrorHandler(handleError);
     app.setNotFoundHandler(() => requireRecord(null, "address"));
     app.addHook("onRequest", async (_request, reply) => {

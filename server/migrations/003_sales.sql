@@ -158,6 +158,8 @@ create table ledger_entries (
     created_at timestamptz not null
 );
 create index on ledger_entries (customer_id, seq);
+create index on ledger_entries (branch_id, business_day);
+create index on ledger_entries (branch_id) where source in ('void', 'return');
 
 create table approval_requests (
     id uuid primary key,

@@ -43,6 +43,11 @@ export const sendOrder = async (tx, user, orderId) => {
         await changeReservation(tx, user, order, 1);
     }
     await recordOrderStatus(tx, user, orderId, { status: "sent" });
+    await resolveNotifications(tx, {
+        orgId: user.orgId,
+        kind: "transfer_requested",
+        refId: orderId,
+    });
     if (order.driverId) {
         await dispatchToDriver(tx, user, order, order.driverId);
     }

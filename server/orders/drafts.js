@@ -58,6 +58,28 @@ const insertOrderLines = (tx, orderId, lines) =>
         })),
     );
 
+const requestSending = async (tx, user, order, lines) => {
+    const { orgId } = user;
+    if (!isActionPermitted(user, order, "send")) {
+        await notifyPermittedUsers(
+            tx,
+            {
+                orgId,
+                branchId: order.fromBranchId,
+                permission: "orders.manage",
+            },
+            [
+                {
+                    kind: "transfer_requested",
+                    refId: order.id,
+                    title: `${getOrderTitle(order)} is waiting to be sent`,
+                    body: `Another branch asks for ${formatCount(lines.length, "product")}.`,
+                },
+            ],
+        );
+    }
+};
+
 /** Held until the commit, so order numbers have no gaps or repeats. */
 export const lockOrderNumbers = (tx, user) =>
     acquireAdvisoryLock(tx, `order numbers ${user.orgId}`);
@@ -81,31 +103,22 @@ export const createOrder = async (tx, user, draft) => {
     await insertOrderLines(tx, order.id, draft.lines);
     await recordOrderStatus(tx, user, order.id, { status: "draft" });
 
-    if (!isActionPermitted(user, order, "send")) {
-        await notifyPermittedUsers(
-            tx,
-            {
-                orgId,
-                branchId: order.fromBranchId,
-                permission: "orders.manage",
-            },
-            [
-                {
-                    kind: "transfer_requested",
-                    refId: order.id,
-                    title: `${getOrderTitle(order)} is waiting to be sent`,
-                    body: `Another branch asks for ${formatCount(draft.lines.length, "product")}.`,
-                },
-            ],
-        );
-    }
+    await requestSending(tx, user, order, draft.lines);
 };
 
 export const updateDraft = async (tx, user, orderId, draft) => {
-    await lockOrderForAction(tx, user, orderId, "edit");
+    const order = await lockOrderForAction(tx, user, orderId, "edit");
     await assertDraftReferences(tx, user, draft);
     await updateRow(tx, "orders", orderId, pickHeaderFields(draft));
     await tx.execute(sql`delete from order_lines where order_id = ${orderId}`);
     await insertOrderLines(tx, orderId, draft.lines);
+    if (draft.fromBranchId !== order.fromBranchId) {
+        await requestSending(
+            tx,
+            user,
+            { ...order, ...pickHeaderFields(draft) },
+            draft.lines,
+        );
+    }
     signalOrderChange(tx, user);
 };

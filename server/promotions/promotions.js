@@ -1,8 +1,9 @@
 import sql from "sql-template-tag";
 import { lockProducts } from "../catalogue/products.js";
+import { addDays, getBusinessDay, getDayStart } from "../clock.js";
 import { queryPage } from "../database/pagination.js";
 import { insertRow } from "../database/statements.js";
-import { requireRecord } from "../http/errors.js";
+import { HttpError, requireRecord } from "../http/errors.js";
 
 export const PROMOTION_COLUMNS = sql`
     id, org_id, name, kind, value, buy_qty, get_qty, product_ids,
@@ -10,6 +11,32 @@ export const PROMOTION_COLUMNS = sql`
 
 const buildPromotionQuery = user =>
     sql`select ${PROMOTION_COLUMNS} from promotions where org_id = ${user.orgId}`;
+
+const addBusinessDays = (promotion, { timeZone }) => ({
+    firstDay: getBusinessDay(promotion.startsAt, timeZone),
+    lastDay: getBusinessDay(promotion.endsAt, timeZone),
+    ...promotion,
+});
+
+const resolvePeriod = (
+    { startsAt, endsAt, firstDay, lastDay },
+    { timeZone },
+) => {
+    const period = {
+        startsAt: new Date(startsAt ?? getDayStart(firstDay, timeZone)),
+        endsAt: new Date(
+            endsAt ?? getDayStart(addDays(lastDay, 1), timeZone) - 1,
+        ),
+    };
+    if (period.endsAt < period.startsAt) {
+        throw new HttpError(
+            400,
+            "invalid_input",
+            "The end cannot be before the start.",
+        );
+    }
+    return period;
+};
 
 export const findPromotions = async (db, user, promotionIds) =>
     promotionIds.length === 0
@@ -20,16 +47,21 @@ export const findPromotions = async (db, user, promotionIds) =>
 
 export const getPromotion = async (db, user, promotionId) => {
     const [promotion] = await findPromotions(db, user, [promotionId]);
-    return requireRecord(promotion, "promotion");
+    return addBusinessDays(requireRecord(promotion, "promotion"), user);
 };
 
-export const listPromotions = (db, user, page) =>
-    queryPage(db, {
+export const listPromotions = async (db, user, page) => {
+    const { items, next } = await queryPage(db, {
         query: buildPromotionQuery(user),
         orderBy: ["created_at", "id"],
         isDescending: true,
         page,
     });
+    return {
+        items: items.map(promotion => addBusinessDays(promotion, user)),
+        next,
+    };
+};
 
 export const setPromotionStatus = async (tx, user, promotionId, { active }) => {
     await getPromotion(tx, user, promotionId);
@@ -43,7 +75,7 @@ export const setPromotionStatus = async (tx, user, promotionId, { active }) => {
 export const createPromotion = async (
     tx,
     user,
-    { replacesId, ...promotion },
+    { replacesId, firstDay, lastDay, ...promotion },
 ) => {
     await lockProducts(tx, user, promotion.productIds ?? []);
     if (replacesId) {
@@ -51,6 +83,7 @@ export const createPromotion = async (
     }
     await insertRow(tx, "promotions", {
         ...promotion,
+        ...resolvePeriod({ firstDay, lastDay, ...promotion }, user),
         orgId: user.orgId,
         createdAt: tx.now,
     });

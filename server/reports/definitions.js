@@ -1,6 +1,6 @@
 import { AGEING_BUCKETS } from "../../rules/credit.js";
 import { sumMoney } from "../../rules/money.js";
-import { listReceivablesAgeing, summarizeAgeing } from "./ageing.js";
+import { loadReceivablesAgeing } from "./ageing.js";
 import {
     listBranchTotals,
     listPaymentMethodTotals,
@@ -13,15 +13,21 @@ import { listTopProducts } from "./topProducts.js";
 
 const sumField = field => rows => ({ total: sumMoney(rows, field) });
 
+const createLoader =
+    (listRows, summarizeRows) =>
+    async (...reportArguments) => {
+        const rows = await listRows(...reportArguments);
+        return { rows, summary: summarizeRows?.(rows) };
+    };
+
 /**
- * `listRows(db, user, query, rowLimit)` may stop at `rowLimit` rows only if the report has no
- * `summarize`. A report that is not `isPaged` returns all its rows. `columns` are for the CSV.
+ * `loadReport(db, user, query, rowLimit)` gives `{rows, summary}`. It may stop at `rowLimit` rows, but
+ * the summary covers all. A report that is not `isPaged` returns every row. `columns` are for the CSV.
  */
 export const REPORTS = {
     overview: {
         title: "Net sales, discounts, returns, tax and margin by branch",
-        listRows: listBranchTotals,
-        summarize: summarizeBranchTotals,
+        loadReport: createLoader(listBranchTotals, summarizeBranchTotals),
         columns: {
             name: "Branch",
             total: "Net sales",
@@ -36,13 +42,12 @@ export const REPORTS = {
     },
     "sales-by-day": {
         title: "Net sales by day",
-        listRows: listSalesByDay,
-        summarize: sumField("total"),
+        loadReport: createLoader(listSalesByDay, sumField("total")),
         columns: { day: "Day", total: "Net sales", count: "Sales" },
     },
     "top-products": {
         title: "Products by net sales",
-        listRows: listTopProducts,
+        loadReport: createLoader(listTopProducts),
         isPaged: true,
         columns: {
             sku: "SKU",
@@ -53,14 +58,12 @@ export const REPORTS = {
     },
     "payment-methods": {
         title: "Net sales by payment method",
-        listRows: listPaymentMethodTotals,
-        summarize: sumField("total"),
+        loadReport: createLoader(listPaymentMethodTotals, sumField("total")),
         columns: { method: "Method", total: "Total" },
     },
     "shift-differences": {
         title: "Counted against expected cash for each closed shift",
-        listRows: listShiftDifferences,
-        summarize: sumField("difference"),
+        loadReport: createLoader(listShiftDifferences, sumField("difference")),
         isPaged: true,
         columns: {
             day: "Day",
@@ -73,8 +76,7 @@ export const REPORTS = {
     },
     "receivables-ageing": {
         title: "What customers owe, by age",
-        listRows: listReceivablesAgeing,
-        summarize: summarizeAgeing,
+        loadReport: loadReceivablesAgeing,
         isPaged: true,
         columns: {
             name: "Customer",
@@ -89,8 +91,7 @@ export const REPORTS = {
     },
     "stock-value": {
         title: "Current stock at cost by branch",
-        listRows: listStockValues,
-        summarize: sumField("total"),
+        loadReport: createLoader(listStockValues, sumField("total")),
         columns: { name: "Branch", total: "Stock at cost" },
     },
 };

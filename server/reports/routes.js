@@ -8,12 +8,12 @@ import { rollUpTotals } from "./rollup.js";
 
 const offsetField = defineInteger("Cursor", { min: 0, max: 10_000_000 });
 
-const loadReportRows = async ({ db, user, query }, report, rowLimit) => {
+const runReport = async ({ db, user, query }, report, rowLimit) => {
     await rollUpTotals(db, user.orgId);
     return db.runTransaction(async tx => {
         // At the default 4 MB, grouping a large catalogue spills to disk.
         await tx.execute(sql`set local work_mem = '64MB'`);
-        return report.listRows(tx, user, query, rowLimit);
+        return report.loadReport(tx, user, query, rowLimit);
     });
 };
 
@@ -22,12 +22,16 @@ const getReportPage = async (request, report) => {
     const startIndex = cursor
         ? offsetField.validateSync(decodeCursor(cursor, 1)[0])
         : 0;
-    const rows = await loadReportRows(request, report, startIndex + limit + 1);
+    const { rows, summary } = await runReport(
+        request,
+        report,
+        startIndex + limit + 1,
+    );
     const endIndex = report.isPaged ? startIndex + limit : rows.length;
     return {
         items: rows.slice(startIndex, endIndex),
         next: rows.length > endIndex ? encodeCursor([endIndex]) : null,
-        summary: report.summarize?.(rows),
+        summary,
     };
 };
 
@@ -51,7 +55,7 @@ export const reportRoutes = Object.entries(REPORTS).flatMap(
                 sendCsv(reply, {
                     fileName: name,
                     columns: report.columns,
-                    records: await loadReportRows(request, report, null),
+                    records: (await runReport(request, report, null)).rows,
                 }),
         },
     ],

@@ -84,8 +84,14 @@ const completeIfSoldOffline = async (tx, user, saleId) => {
         const sale = await completeStoredSale(tx, user, storedSale, {
             offline: true,
         });
+        const verdict =
+            sale.approval.outcome === "rejected"
+                ? " A manager had rejected it."
+                : "";
         await flagSale(tx, sale, [
-            ...describeApprovalReasons(sale.approval, sale, user.currency),
+            ...describeApprovalReasons(sale.approval, sale, user.currency).map(
+                reason => ({ ...reason, message: reason.message + verdict }),
+            ),
             ...describeArrival(sale, user),
         ]);
     }

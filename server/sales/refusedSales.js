@@ -6,21 +6,29 @@ import { raiseFlags } from "../flags/flags.js";
 export const reportRefusedSale = async (
     tx,
     user,
-    { id, branchId, total, reason, description, sale },
+    { id, branchId, shiftId = null, total, reason, ...details },
 ) => {
     await acquireAdvisoryLock(tx, id);
     const storedFlag = await tx.queryRow(sql`
         select id from flags where ref_id = ${id} and branch_id = ${branchId} and kind = 'sale_refused'`);
     if (!storedFlag) {
+        const shift = await tx.queryRow(
+            sql`select user_id from shifts where id = ${shiftId} and branch_id = ${branchId}`,
+        );
         await raiseFlags(
             tx,
-            { orgId: user.orgId, branchId, userId: user.id, refId: id },
+            {
+                orgId: user.orgId,
+                branchId,
+                userId: shift?.userId ?? user.id,
+                refId: id,
+            },
             [
                 {
                     kind: "sale_refused",
                     amount: total,
                     message: reason,
-                    details: { description, sale },
+                    details,
                 },
             ],
         );

@@ -92,11 +92,16 @@ export const lockSale = async (tx, user, saleId) => {
 };
 
 // A receipt code is the start of the uuid, so it is a range of the primary key.
-const buildSearchFilter = searchText => {
+const buildSearchFilter = async (db, user, searchText) => {
     if (!searchText) {
         return empty;
     }
-    const matchesCustomer = sql`customer_id in (select id from customers where ${buildSearchCondition("search_text", searchText)})`;
+    // Given the ids, the planner can tell a rare name from a common one.
+    const { customerIds } = await db.queryRow(sql`
+        select array(
+            select id from customers where org_id = ${user.orgId} and ${buildSearchCondition("search_text", searchText)}
+        )::text as customer_ids`);
+    const matchesCustomer = sql`customer_id = any (${customerIds})`;
     if (!RECEIPT_CODE_PATTERN.test(searchText)) {
         return sql`and ${matchesCustomer}`;
     }
@@ -111,7 +116,7 @@ const buildSearchFilter = searchText => {
 
 export const listSales = async (db, user, query) => {
     const { items, next } = await queryPage(db, {
-        query: sql`${SALE_QUERY} where branch_id = scope.branch_id ${buildSearchFilter(query.q)}
+        query: sql`${SALE_QUERY} where branch_id = scope.branch_id ${await buildSearchFilter(db, user, query.q)}
             ${buildOptionalFilter("shift_id", query.shiftId)} ${buildOptionalFilter("status", query.status)}`,
         branchIds: getScopedBranchIds(user, query),
         orderBy: ["created_at", "id"],

@@ -21,6 +21,11 @@ export const createConnectionError = () =>
 
 export const isConnectionError = error => error.code === "no_connection";
 
+const createdRecords = new WeakSet();
+
+/** False for the reply to a repeated create, which holds the record stored the first time. */
+export const isNewlyCreated = record => createdRecords.has(record);
+
 export const createClient = options =>
     axios.create({ timeout: REQUEST_TIMEOUT_MS, ...options });
 
@@ -71,6 +76,9 @@ export const connectClient = (
             return handleFailure({});
         }
         onReply(Number(response.headers["x-server-time"]));
+        if (response.status === 201) {
+            createdRecords.add(response.data);
+        }
         return response.data;
     }, handleFailure);
 };

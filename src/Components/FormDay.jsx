@@ -1,10 +1,9 @@
 import { useController } from "react-hook-form";
-import { toDay } from "../Config/dates.js";
 import { useRuntime } from "../Config/runtimeContext.js";
 import Field from "./Field.jsx";
 
-/** The platform's date picker. `convertDay` turns the chosen `YYYY-MM-DD` into the field's value. */
-const FormDay = ({ form, name, label, convertDay = toDay }) => {
+/** The platform's date picker, bound to a `YYYY-MM-DD` field. */
+const FormDay = ({ form, name, label }) => {
     const { DayPicker } = useRuntime();
     const { field, fieldState } = useController({
         control: form.control,
@@ -14,8 +13,8 @@ const FormDay = ({ form, name, label, convertDay = toDay }) => {
         <Field label={label} error={fieldState.error?.message} grow>
             <DayPicker
                 label={label}
-                day={toDay(field.value)}
-                onChange={day => field.onChange(convertDay(day))}
+                day={field.value}
+                onChange={field.onChange}
             />
         </Field>
     );

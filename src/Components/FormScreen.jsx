@@ -8,11 +8,13 @@ import SubmitButton from "./SubmitButton.jsx";
 const FormScreen = ({ form, submitLabel, summary, children, ...props }) => {
     const navigation = useNavigation();
     const [blockedAction, setBlockedAction] = useState(null);
-    usePreventRemove(form.isDirty, ({ data }) =>
-        form.isSaved()
-            ? navigation.dispatch(data.action)
-            : setBlockedAction(data.action),
-    );
+    usePreventRemove(form.isDirty, ({ data }) => {
+        if (form.isSaved()) {
+            navigation.dispatch(data.action);
+        } else if (!form.isRunning()) {
+            setBlockedAction(data.action);
+        }
+    });
     return (
         <Screen
             {...props}
@@ -27,7 +29,11 @@ const FormScreen = ({ form, submitLabel, summary, children, ...props }) => {
             {blockedAction && (
                 <ConfirmDialog
                     title="Discard your changes?"
-                    message="What you entered has not been saved."
+                    message={
+                        form.mayBeSaved
+                            ? "The server did not answer, so this may have been saved. Check before you enter it again."
+                            : "What you entered has not been saved."
+                    }
                     confirmLabel="Discard"
                     isDestructive
                     onConfirm={() => navigation.dispatch(blockedAction)}

@@ -8,11 +8,13 @@ const FormSheet = ({
     submitLabel,
     submitVariant,
     secondaryAction,
+    onClose,
     ...props
 }) => (
     <Sheet
         {...props}
         onShow={() => focusField && !form.isDirty && form.setFocus(focusField)}
+        onClose={() => form.isRunning() || onClose()}
         hasInput={form.isDirty}
         footer={
             <>

@@ -32,7 +32,10 @@ export const useAction = (
     const run = input => {
         if (!runningRef.current) {
             runningRef.current = true;
-            mutation.mutateAsync(input).then(onSuccess, () => {});
+            // Passed here, onSuccess is skipped once the component is gone, so it cannot navigate late.
+            mutation.mutate(input, {
+                onSuccess: result => onSuccess?.(result),
+            });
         }
     };
     const isRunning = useCallback(() => runningRef.current, []);

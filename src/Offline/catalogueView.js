@@ -40,19 +40,19 @@ const searchTable = (
     });
 
 /** Read-only queries over the cached tables. None of them waits for the network. */
-export const createCatalogueView = ({
-    products,
-    stock,
-    promotions,
-    customers,
-}) => {
-    const getStock = productId => stock.getRow(productId) ?? NO_STOCK;
+export const createCatalogueView = (
+    tables,
+    getStock = productId => tables.stock.getRow(productId) ?? NO_STOCK,
+) => {
+    const { products, promotions, customers } = tables;
     const isProductLow = product => getStock(product.id).low;
 
     return {
         getProduct: products.getRow,
         getCustomer: customers.getRow,
         getStock,
+        replaceStock: getOtherStock =>
+            createCatalogueView(tables, getOtherStock),
         listCategories: () => products.getDerived(collectCategories),
         listPromotions: () => promotions.getDerived(Array.from),
         countProducts: () => products.getDerived(filterActive).length,

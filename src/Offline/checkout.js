@@ -36,8 +36,7 @@ export const applyQueuedSales = (view, queueEntries) => {
         );
     }
     return {
-        ...view,
-        getStock: productId => {
+        ...view.replaceStock(productId => {
             const stock = view.getStock(productId);
             if (!quantities.has(productId)) {
                 return stock;
@@ -49,7 +48,7 @@ export const applyQueuedSales = (view, queueEntries) => {
                 ),
             };
             return { ...level, low: isLowStock(level) };
-        },
+        }),
         getCustomer: customerId => {
             const customer = view.getCustomer(customerId);
             return customer && charges.has(customerId)

@@ -24,6 +24,9 @@ const truncateText = (text, maxLength) =>
 const buildRefusalReport = ({ sale, receipt, refusal }) => ({
     id: sale.id,
     branchId: sale.branchId,
+    shiftId: sale.shiftId,
+    customerId: sale.customerId,
+    createdAt: sale.createdAt,
     total: receipt.total,
     reason: truncateText(refusal, MAX_REASON_LENGTH),
     description: truncateText(

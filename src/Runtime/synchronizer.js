@@ -97,7 +97,7 @@ export const startSynchronizer = runtime => {
     };
 
     const handleScopeChange = scopeKey => {
-        queryClient.resetQueries({ type: "inactive" });
+        queryClient.removeQueries();
         // A driver's scope has no branch: it clears the previous user's copy and downloads nothing.
         const { user, activeBranchId } = getSession();
         const hasCatalogue = scopeKey && hasPermission(user, "products.view");
@@ -136,7 +136,8 @@ export const startSynchronizer = runtime => {
         refreshAfterWrite: () =>
             Promise.all([
                 queryClient.invalidateQueries(),
-                catalogue.syncChanges(),
+                catalogue.store.getState().isComplete &&
+                    catalogue.syncChanges(),
                 refreshTopics(["organization"]),
             ]),
         stop: () => stopFunctions.forEach(stop => stop()),

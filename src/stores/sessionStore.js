@@ -11,6 +11,7 @@ export const useSessionStore = create(() => ({
     ...SIGNED_OUT,
     serverUrl: null,
     installationId: null,
+    clockOffsetMs: 0,
     organization: null,
     branches: [],
     appConfig: null,

@@ -145,6 +145,16 @@ describe("an administrator", () => {
         await clerkDevice.waitForText("Forgot password?");
     });
 
+    test("renames a user without undoing a colleague's disabling of them", async () => {
+        await device.tapEach("Users & roles", /Stock clerk/);
+        await device.fill("Name", "Renamed");
+        await shop.admin.patch(`/users/${shop.clerk.user.id}`, {
+            disabled: true,
+        });
+        await device.tap("Save user");
+        await device.waitForRow("Renamed", "Disabled");
+    });
+
     test("completes a deletion request made in Settings", async () => {
         const driverDevice = await openDevice(shop.driver);
         await driverDevice.tapEach(

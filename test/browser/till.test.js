@@ -111,9 +111,9 @@ test("a price changed during payment is refused, and the cart stays to be sold a
     });
     await device.tap("Confirm sale");
     await device.waitForText("Product A now costs $110.00, not $100.00.");
-    await device.tap("Back");
-    await device.waitForText("Charge $110.00");
-    await payExactCash(device);
+    await device.waitForRow("Total due", "$110.00");
+    await device.tap("Confirm sale");
+    await device.waitForText("Sale complete");
     assertRecords(await shop.listSales(), [{ total: "110.00" }]);
 });
 

@@ -2,11 +2,13 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { toMoney } from "../../rules/money.js";
+import { createCatalogueView } from "../../src/Offline/catalogueView.js";
 import {
     applyQueuedSales,
     quoteCart,
     reviewPayment,
 } from "../../src/Offline/checkout.js";
+import { createChunkedTable } from "../../src/Offline/chunkedTable.js";
 import { assertFields } from "../support/assertions.js";
 import { buildAccountPayment, buildLine } from "../support/testShop.js";
 
@@ -24,17 +26,21 @@ const customer = {
     creditLimit: "100.00",
 };
 const cashier = { role: "cashier" };
-const view = {
-    getProduct: () => product,
-    getCustomer: () => customer,
-    getStock: () => ({
-        quantity: "6.000",
-        reserved: "1.000",
-        minQuantity: "3.000",
-        low: false,
-    }),
-    listPromotions: () => [],
-};
+const buildTable = rows => createChunkedTable("", [rows]);
+const view = createCatalogueView({
+    products: buildTable([product]),
+    customers: buildTable([customer]),
+    stock: buildTable([
+        {
+            id: product.id,
+            quantity: "6.000",
+            reserved: "1.000",
+            minQuantity: "3.000",
+            low: false,
+        },
+    ]),
+    promotions: buildTable([]),
+});
 const queuedSale = {
     state: "waiting",
     sale: {
@@ -82,5 +88,12 @@ test("a discount that no longer fits blocks the cart instead of being dropped", 
     assert.equal(
         quoteQuantity("1", { kind: "fixed", value: "15.00" }).error.code,
         "discount_exceeds_amount",
+    );
+});
+
+test("the low count allows for queued sales", () => {
+    assert.deepEqual(
+        [view.countLowProducts(), viewWithQueue.countLowProducts()],
+        [0, 1],
     );
 });

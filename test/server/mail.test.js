@@ -57,6 +57,16 @@ describe("a password reset", () => {
         });
     });
 
+    test("works for a user locked out by wrong passwords", async () => {
+        const signInWith = password =>
+            anonymous.post("/auth/login", { email, password });
+        await Promise.allSettled(
+            Array.from({ length: 10 }, () => signInWith("wrong")),
+        );
+        await postReset(code);
+        assert.equal((await signInWith(NEW_PASSWORD)).user.email, email);
+    });
+
     test("works once", async () => {
         await postReset(code);
         await assert.rejects(postReset(code), { code: "invalid_code" });

@@ -178,6 +178,33 @@ describe("the status flow", () => {
         );
     });
 
+    test("an action accepts an empty JSON body", async () => {
+        const headers = {
+            authorization: `Bearer ${shop.admin.token}`,
+            "content-type": "application/json",
+        };
+        const response = await fetch(
+            `${server.url}/orders/${(await draftOrder()).id}/send`,
+            { method: "POST", headers },
+        );
+        assert.equal((await response.json()).status, "sent");
+    });
+
+    test("the source is asked when a draft is edited into a transfer", async () => {
+        const order = await draftOrder({ kind: "replenishment" });
+        const requester = await shop.addUser("manager", {
+            branchIds: [shop.otherBranchId],
+        });
+        await requester.put(`/orders/${order.id}`, {
+            ...order,
+            kind: "transfer",
+            fromBranchId: shop.branchId,
+        });
+        assertRecords((await shop.manager.get("/notifications")).items, [
+            { kind: "transfer_requested", refId: order.id },
+        ]);
+    });
+
     test("only a draft can be edited", async () => {
         const order = await sendNewOrder();
         await assert.rejects(shop.admin.put(`/orders/${order.id}`, order), {

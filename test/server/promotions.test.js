@@ -65,6 +65,26 @@ test("an offline sale made after the end is kept as charged and flagged", async 
     ]);
 });
 
+test("days run from midnight to midnight in the organization's time zone", async () => {
+    await shop.admin.patch("/organization", {
+        timeZone: "America/Mexico_City",
+    });
+    const days = { firstDay: "2027-03-10", lastDay: "2027-03-11" };
+    assertFields(
+        await shop.manager.post("/promotions", {
+            name: "Sale",
+            kind: "percent",
+            value: "5",
+            ...days,
+        }),
+        {
+            startsAt: "2027-03-10T06:00:00.000Z",
+            endsAt: "2027-03-12T05:59:59.999Z",
+            ...days,
+        },
+    );
+});
+
 test("an edit makes a new promotion and switches the old one off", async () => {
     await shop.manager.post("/promotions", {
         ...promotion,

@@ -12,7 +12,10 @@ const BranchSheet = ({ branch, onClose }) => {
     const form = useSubmitForm({
         schema: branchSchema,
         defaultValues: branch,
-        request: branch.id ? updateBranch : createBranch,
+        request: values =>
+            branch.id
+                ? updateBranch(form.pickChanges(values))
+                : createBranch(values),
         onSuccess: onClose,
     });
     return (

@@ -41,7 +41,8 @@ const UserFormScreen = ({ navigation, route }) => {
             branchIds: [activeBranchId],
             ...user,
         },
-        request: user ? updateUser : createUser,
+        request: values =>
+            user ? updateUser(form.pickChanges(values)) : createUser(values),
         successMessage: "User saved",
         onSuccess: () => navigation.goBack(),
     });

@@ -23,7 +23,8 @@ const SALE_SOURCES = ["sale", "void", "return"];
 const CustomerDetailScreen = ({ navigation, route }) => {
     const { customerId } = route.params;
     const { user, formatMoney, hasPermission } = useSession();
-    const customer = useCatalogue().getCustomer(customerId);
+    const cachedCustomer = useCatalogue().getCustomer(customerId);
+    const customer = cachedCustomer?.deleted ? null : cachedCustomer;
     const query = useServerList({
         name: "ledger",
         request: listLedgerEntries,

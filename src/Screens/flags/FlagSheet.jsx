@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { getReceiptCode } from "../../../rules/receiptCode.js";
 import { flagNoteSchema } from "../../../rules/schemas/flags.js";
 import { markFlagSeen } from "../../Api/flags.js";
 import { FormSheet, FormText, MenuRow, Text } from "../../Components/index.js";
 import { formatRecentTime } from "../../Config/dates.js";
 import { useSubmitForm } from "../../Hooks/useSubmitForm.js";
 import { getFlagKind } from "./flagKinds.js";
+import RefusedSaleDetails from "./RefusedSaleDetails.jsx";
 
 const FlagSheet = ({ flag, onClose }) => {
     const navigation = useNavigation();
@@ -28,12 +28,7 @@ const FlagSheet = ({ flag, onClose }) => {
             onClose={onClose}
         >
             <Text>{flag.message}</Text>
-            {flag.details?.description && (
-                <Text
-                    tone="muted"
-                    selectable
-                >{`Sale ${getReceiptCode(flag.refId)}\n${flag.details.description}`}</Text>
-            )}
+            {flag.details?.description && <RefusedSaleDetails flag={flag} />}
             {source && (
                 <MenuRow
                     icon="external-link"

@@ -4,7 +4,7 @@ import { formatQuantity } from "../../../rules/format.js";
 import { Grid } from "../../Components/index.js";
 import { formatRecentTime } from "../../Config/dates.js";
 import { gradients } from "../../Config/theme.js";
-import { useCatalogueState } from "../../Hooks/useCatalogue.js";
+import { useCatalogue, useCatalogueState } from "../../Hooks/useCatalogue.js";
 import { useSession } from "../../Hooks/useSession.js";
 import FigureCard from "./FigureCard.jsx";
 
@@ -16,7 +16,8 @@ const formatKnown = (value, formatValue) =>
 const HomeFigures = ({ dashboard }) => {
     const navigation = useNavigation();
     const { hasPermission, formatMoney, openShift } = useSession();
-    const { isComplete, view } = useCatalogueState();
+    const { isComplete } = useCatalogueState();
+    const view = useCatalogue();
     const lowCount = useMemo(
         () => (isComplete ? view.countLowProducts() : undefined),
         [isComplete, view],

@@ -1,5 +1,6 @@
 import { DEFAULT_UNIT } from "../../../rules/products.js";
 import { productFormSchema } from "../../../rules/schemas/products.js";
+import { isNewlyCreated } from "../../Api/client.js";
 import {
     createProduct,
     deleteProduct,
@@ -40,20 +41,25 @@ const ProductFormScreen = ({ navigation, route }) => {
 
     // Each call is idempotent, so saving again after a failure completes the rest.
     const saveProduct = async ({ minQuantity, openingStock, ...fields }) => {
-        const { id: productId } = product
-            ? await updateProduct(form.pickChanges(fields))
-            : await createProduct(fields);
-        await setMinimumStock({ productId, branchId, minQuantity });
-        if (Number(openingStock) > 0) {
-            await createMovement({
-                id: productId,
-                productId,
-                branchId,
-                type: "in",
-                quantity: openingStock,
-                reason: "Opening stock",
-            });
+        const productId = fields.id;
+        if (product) {
+            await updateProduct(form.pickChanges(fields));
+        } else if (!isNewlyCreated(await createProduct(fields))) {
+            await updateProduct(fields);
         }
+        if (minQuantity !== product?.minQuantity) {
+            await setMinimumStock({ productId, branchId, minQuantity });
+        }
+        return Number(openingStock) > 0
+            ? createMovement({
+                  id: productId,
+                  productId,
+                  branchId,
+                  type: "in",
+                  quantity: openingStock,
+                  reason: "Opening stock",
+              })
+            : null;
     };
     const form = useSubmitForm({
         schema: productFormSchema,

@@ -11,6 +11,7 @@ import {
     Notice,
     Row,
 } from "../../Components/index.js";
+import { toDay } from "../../Config/dates.js";
 import { toInputText, toOptions } from "../../Config/labels.js";
 import { useSubmitForm } from "../../Hooks/useSubmitForm.js";
 import PromotionProducts from "./PromotionProducts.jsx";
@@ -22,10 +23,7 @@ const KIND_OPTIONS = toOptions({
 });
 const DEFAULT_DURATION_DAYS = 7;
 
-const getStartOfDay = day => moment(day).startOf("day").toISOString();
-const getEndOfDay = day => moment(day).endOf("day").toISOString();
-
-const getDefaultValues = (promotion = {}) => ({
+const getDefaultValues = ({ promotion = {}, today }) => ({
     replacesId: promotion.id ?? null,
     name: promotion.name ?? "",
     kind: promotion.kind ?? "percent",
@@ -33,10 +31,10 @@ const getDefaultValues = (promotion = {}) => ({
     buyQty: promotion.buyQty ?? 2,
     getQty: promotion.getQty ?? 1,
     productIds: promotion.productIds ?? [],
-    startsAt: promotion.startsAt ?? getStartOfDay(moment()),
-    endsAt:
-        promotion.endsAt ??
-        getEndOfDay(moment().add(DEFAULT_DURATION_DAYS, "days")),
+    firstDay: promotion.firstDay ?? today,
+    lastDay:
+        promotion.lastDay ??
+        toDay(moment(today).add(DEFAULT_DURATION_DAYS, "days")),
     active: promotion.active ?? true,
 });
 
@@ -44,7 +42,7 @@ const PromotionFormScreen = ({ navigation, route }) => {
     const { promotion } = route.params;
     const form = useSubmitForm({
         schema: promotionSchema,
-        defaultValues: getDefaultValues(promotion),
+        defaultValues: getDefaultValues(route.params),
         request: createPromotion,
         successMessage: "Promotion saved",
         onSuccess: () => navigation.goBack(),
@@ -105,18 +103,8 @@ const PromotionFormScreen = ({ navigation, route }) => {
                     />
                 )}
                 <Row alignTop>
-                    <FormDay
-                        form={form}
-                        name="startsAt"
-                        label="First day"
-                        convertDay={getStartOfDay}
-                    />
-                    <FormDay
-                        form={form}
-                        name="endsAt"
-                        label="Last day"
-                        convertDay={getEndOfDay}
-                    />
+                    <FormDay form={form} name="firstDay" label="First day" />
+                    <FormDay form={form} name="lastDay" label="Last day" />
                 </Row>
             </Card>
             <PromotionProducts form={form} />

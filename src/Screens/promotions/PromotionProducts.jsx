@@ -1,6 +1,7 @@
 import { useController } from "react-hook-form";
 import {
     AddProductButton,
+    Badge,
     Card,
     IconButton,
     Row,
@@ -22,10 +23,13 @@ const PromotionProducts = ({ form }) => {
                 <Text tone="muted">Every product, unless you choose some.</Text>
             )}
             {field.value.map(productId => {
-                const name = catalogue.getProduct(productId)?.name;
+                const { name, deleted } = catalogue.getProduct(productId) ?? {};
                 return (
                     <Row key={productId}>
                         <Text grow>{name}</Text>
+                        {deleted && (
+                            <Badge label="Deleted: remove it" tone="danger" />
+                        )}
                         <IconButton
                             icon="x"
                             label={`Remove ${name}`}

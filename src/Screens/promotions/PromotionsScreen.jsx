@@ -2,8 +2,9 @@ import { formatCount } from "../../../rules/format.js";
 import { isPromotionRunning } from "../../../rules/promotions.js";
 import { listPromotions } from "../../Api/promotions.js";
 import { ListRow, PagedList, Screen } from "../../Components/index.js";
-import { formatDay } from "../../Config/dates.js";
+import { formatDay, toDay } from "../../Config/dates.js";
 import { describeDiscount } from "../../Config/labels.js";
+import { useDashboard } from "../../Hooks/useDashboard.js";
 import { useServerList } from "../../Hooks/useServerData.js";
 import { useSession } from "../../Hooks/useSession.js";
 import { getServerTime } from "../../stores/connectionStore.js";
@@ -27,12 +28,13 @@ const PromotionsScreen = ({ navigation }) => {
         request: listPromotions,
         topics: ["catalogue"],
     });
+    const today = useDashboard().data?.today ?? toDay(getServerTime());
     const openForm = promotion =>
-        navigation.navigate("PromotionForm", { promotion });
+        navigation.navigate("PromotionForm", { promotion, today });
     const renderPromotion = promotion => (
         <ListRow
             title={promotion.name}
-            details={`${formatDay(promotion.startsAt)} to ${formatDay(promotion.endsAt)}`}
+            details={`${formatDay(promotion.firstDay)} to ${formatDay(promotion.lastDay)}`}
             badge={describeStatus(promotion, getServerTime())}
             value={
                 promotion.kind === "buy_x_get_y"

@@ -10,11 +10,13 @@ import {
     Row,
     SheetButton,
 } from "../../Components/index.js";
+import { useSession } from "../../Hooks/useSession.js";
 import {
     addToCart,
     parkCart,
     setCartCustomer,
 } from "../../stores/cartStore.js";
+import { showErrorToast } from "../../stores/toastStore.js";
 import ApproveSheet from "./ApproveSheet.jsx";
 import VoidSheet from "./VoidSheet.jsx";
 
@@ -24,9 +26,16 @@ export const hasSaleActions = sale =>
 
 const SaleActions = ({ sale }) => {
     const navigation = useNavigation();
+    const { activeBranchId, getBranchName } = useSession();
 
     // Without its manual discounts, which may be why it was rejected.
     const reopenCart = () => {
+        if (sale.branchId !== activeBranchId) {
+            showErrorToast(
+                `Switch to ${getBranchName(sale.branchId)} to reopen this sale.`,
+            );
+            return;
+        }
         parkCart();
         for (const {
             productId,

@@ -1,6 +1,6 @@
 import { formatCount } from "../../../rules/format.js";
 import { closeShiftSchema } from "../../../rules/schemas/shifts.js";
-import { closeShift } from "../../Api/shifts.js";
+import { closeShift, getShift } from "../../Api/shifts.js";
 import {
     Card,
     FormScreen,
@@ -26,7 +26,13 @@ const CloseShiftScreen = ({ navigation, route }) => {
             installationId: session.installationId,
             countedCash: "",
         },
-        request: count => closeShift(shiftId, count),
+        // After a lost reply the shift is closed already, and its summary is the answer.
+        request: count =>
+            closeShift(shiftId, count).catch(error =>
+                error.code === "shift_closed"
+                    ? getShift(shiftId)
+                    : Promise.reject(error),
+            ),
         onSuccess: shift => {
             if (session.openShift?.id === shiftId) {
                 setOpenShift(shift.branchId, null);

@@ -8,12 +8,21 @@ import { defineMoney } from "../../../rules/schemas/decimalFields.js";
 import { useRuntime } from "../../Config/runtimeContext.js";
 import { useAction } from "../../Hooks/useAction.js";
 import { useSession } from "../../Hooks/useSession.js";
-import { prepareSale, reviewPayment } from "../../Offline/checkout.js";
+import {
+    applyQueuedSales,
+    prepareSale,
+    quoteCart,
+    reviewPayment,
+} from "../../Offline/checkout.js";
 import { finishCart, renewCartId } from "../../stores/cartStore.js";
 import { getServerTime } from "../../stores/connectionStore.js";
+import { getSession } from "../../stores/sessionStore.js";
+import { showErrorToast } from "../../stores/toastStore.js";
 import { useQuote } from "./useQuote.js";
 
 export const SPLIT = "split";
+
+const REPRICING_CODES = ["price_changed", "promotion_invalid"];
 
 const amountField = defineMoney("Amount");
 
@@ -32,11 +41,11 @@ const buildTenders = ({ mode, amountTexts, total }) => {
 
 /** The Payment screen's state. `review` holds the settlement, or the `error` that stops it. */
 export const usePayment = ({ onFinished }) => {
-    const { saleQueue } = useRuntime();
-    const { user, openShift } = useSession();
+    const { saleQueue, catalogue } = useRuntime();
+    const { user, openShift, formatMoney } = useSession();
     const { cart, customer, quote: currentQuote } = useQuote();
-    // The total that the customer was told must not change under the cashier's finger.
-    const [quote] = useState(currentQuote);
+    // The total that the customer was told changes only after the server has refused it.
+    const [quote, setQuote] = useState(currentQuote);
     const [{ mode, amountTexts }, setInput] = useState({
         mode: "cash",
         amountTexts: {},
@@ -66,26 +75,37 @@ export const usePayment = ({ onFinished }) => {
                 "Your shift was closed. Go back and open a new one.",
             );
         }
-        try {
-            finishCart(
-                await saleQueue.submitSale(
-                    prepareSale({
-                        cart,
-                        quote,
-                        customer,
-                        user,
-                        tenders: review.tenders,
-                        shift: openShift,
-                        time: getServerTime(),
-                    }),
-                ),
+        const frozenSale = prepareSale({
+            cart,
+            quote,
+            customer,
+            user,
+            tenders: review.tenders,
+            shift: openShift,
+            time: getServerTime(),
+        });
+        const sale = await saleQueue
+            .submitSale(frozenSale)
+            .catch(async error => {
+                // The queue keeps the id of a sale that was not made, until the server has abandoned it.
+                if (saleQueue.findEntry(cart.id)) {
+                    renewCartId(cart.id);
+                }
+                if (REPRICING_CODES.includes(error.code)) {
+                    await catalogue.syncChanges();
+                    const view = applyQueuedSales(
+                        catalogue.store.getState().view,
+                        saleQueue.store.getState().entries,
+                    );
+                    setQuote(quoteCart(cart, view, getServerTime()));
+                }
+                throw error;
+            });
+        finishCart(sale);
+        if (!getSession().user) {
+            showErrorToast(
+                `The sale is complete, with ${formatMoney(sale.change)} change. Sign in again to send it.`,
             );
-        } catch (error) {
-            // An unanswered request keeps its id in the queue until it has been withdrawn.
-            if (saleQueue.findEntry(cart.id)) {
-                renewCartId(cart.id);
-            }
-            throw error;
         }
     };
     const confirmation = useAction(submitSale, {

@@ -7,11 +7,15 @@ import StateMessage from "./StateMessage.jsx";
 
 // FlashList lays out every item it is given, so results are handed over as the user scrolls.
 const INITIAL_ROW_COUNT = 40;
+// Each keystroke renders every drawn row again.
+const DRAW_DISTANCE = 80;
 const NO_MATCH = {
     icon: "search",
     title: "No products found",
     message: "Try another name, SKU or barcode.",
 };
+
+const getRowIndex = (_product, index) => String(index);
 
 /** The local catalogue's products that match the filter props. `empty` replaces the no-match state. */
 const ProductList = ({
@@ -49,6 +53,8 @@ const ProductList = ({
             <RecordList
                 ref={listRef}
                 records={products}
+                getKey={getRowIndex}
+                drawDistance={DRAW_DISTANCE}
                 header={header}
                 emptyState={
                     <StateMessage {...(text || !empty ? NO_MATCH : empty)} />

@@ -6,6 +6,8 @@ import IconButton from "./IconButton.jsx";
 import Notice from "./Notice.jsx";
 import SearchField from "./SearchField.jsx";
 
+const INDEX_DELAY_MS = 500;
+
 /**
  * Search, camera and keyboard-wedge scanning over the local catalogue. `search` comes from
  * useProductSearch. With a `focusKey`, the field takes the focus back each time the key changes,
@@ -39,6 +41,15 @@ const ProductSearchBar = ({
             setBlurCount(blurCount + 1);
         }
     };
+
+    // The first lookup builds the index of codes; doing it now keeps that out of the first scan.
+    useEffect(() => {
+        const timer = setTimeout(
+            () => catalogue.findProductByCode(""),
+            INDEX_DELAY_MS,
+        );
+        return () => clearTimeout(timer);
+    }, [catalogue]);
 
     const reportResult = (product, code) => {
         search.clearText();

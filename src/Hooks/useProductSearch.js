@@ -1,6 +1,6 @@
 import {
+    startTransition,
     useCallback,
-    useDeferredValue,
     useEffect,
     useRef,
     useState,
@@ -13,26 +13,24 @@ export const useProductSearch = () => {
     const inputRef = useRef(null);
     const timerRef = useRef(null);
     const [typedText, setTypedText] = useState("");
-    const deferredText = useDeferredValue(typedText);
 
     // A wedge scanner types a barcode's digits in a burst, and searching each prefix would slow the scan.
     const setText = useCallback(text => {
         clearTimeout(timerRef.current);
+        const applyText = () => startTransition(() => setTypedText(text));
         if (/^\d+$/.test(text)) {
-            timerRef.current = setTimeout(
-                () => setTypedText(text),
-                SCANNER_PAUSE_MS,
-            );
+            timerRef.current = setTimeout(applyText, SCANNER_PAUSE_MS);
         } else {
-            setTypedText(text);
+            applyText();
         }
     }, []);
 
     const clearText = useCallback(() => {
         inputRef.current?.clear();
-        setText("");
-    }, [setText]);
+        clearTimeout(timerRef.current);
+        setTypedText("");
+    }, []);
 
     useEffect(() => () => clearTimeout(timerRef.current), []);
-    return { inputRef, text: typedText && deferredText, setText, clearText };
+    return { inputRef, text: typedText, setText, clearText };
 };

@@ -13,7 +13,7 @@ import {
 } from "./support/sessionStorage.js";
 
 const FUTURE_CONFIG = { minVersion: "2.0.0", storeUrl: "https://store.test" };
-const ORDER_ROW = "Transfer 1001: Harbour to High Street";
+const ORDER_ROW = "Transfer 1001";
 
 /** How to reach each screen, and the `expected` texts that it shows once its data has loaded. */
 const SCREEN_CASES = {

@@ -56,9 +56,17 @@ const findLayoutFaults = () => {
     ];
 };
 
+// Runs in the page. Contrast is only meaningful once a sheet has finished sliding or fading in.
+const isSheetSettled = () =>
+    [
+        ...document.querySelectorAll("[aria-modal] :has([aria-label=Close])"),
+    ].every(element => {
+        const { opacity, transform } = getComputedStyle(element);
+        return opacity === "1" && new DOMMatrix(transform).isIdentity;
+    });
+
 const auditScreen = async ({ page }, screenName) => {
-    // A sheet fades in; its contrast is only meaningful once it has settled.
-    await page.getByRole("button").last().hover({ trial: true });
+    await page.waitForFunction(isSheetSettled);
     const faults = [
         ...(await findAxeViolations(page)),
         ...(await page.evaluate(findLayoutFaults)),

@@ -1,4 +1,5 @@
 import Big from "big.js";
+import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { toMoney } from "../../../rules/money.js";
 import { StateMessage } from "../../Components/index.js";
@@ -51,4 +52,4 @@ const styles = StyleSheet.create({
     },
 });
 
-export default CartLines;
+export default memo(CartLines);

@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, Notice, ValueRow } from "../../Components/index.js";
 import { palette, space } from "../../Config/theme.js";
@@ -5,7 +7,8 @@ import { useSession } from "../../Hooks/useSession.js";
 import CartChips from "./CartChips.jsx";
 import { useQuote } from "./useQuote.js";
 
-const CheckoutBar = ({ onOpenSheet, onCharge }) => {
+const CheckoutBar = ({ onOpenSheet }) => {
+    const navigation = useNavigation();
     const { formatMoney } = useSession();
     const { cart, quote } = useQuote();
     const hasLines = cart.lines.length > 0;
@@ -29,7 +32,7 @@ const CheckoutBar = ({ onOpenSheet, onCharge }) => {
             <Button
                 label={`Charge ${formatMoney(quote.total)}`}
                 disabled={!hasLines || Boolean(quote.error)}
-                onPress={onCharge}
+                onPress={() => navigation.navigate("Payment")}
             />
         </View>
     );
@@ -46,4 +49,4 @@ const styles = StyleSheet.create({
     },
 });
 
-export default CheckoutBar;
+export default memo(CheckoutBar);

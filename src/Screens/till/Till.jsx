@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
     ChipGroup,
@@ -45,13 +45,19 @@ const Till = () => {
     const tab = isSearching
         ? ALL_PRODUCTS_TAB
         : resolveTab(chosenTab, { hasLines, isWide });
-    const tabs = [
-        ...(isWide
-            ? []
-            : [{ value: CART_TAB, label: "Cart", icon: "shopping-cart" }]),
-        { value: ALL_PRODUCTS_TAB, label: "All" },
-        ...categories.map(category => ({ value: category, label: category })),
-    ];
+    const tabs = useMemo(
+        () => [
+            ...(isWide
+                ? []
+                : [{ value: CART_TAB, label: "Cart", icon: "shopping-cart" }]),
+            { value: ALL_PRODUCTS_TAB, label: "All" },
+            ...categories.map(category => ({
+                value: category,
+                label: category,
+            })),
+        ],
+        [isWide, categories],
+    );
 
     // A search or a scan returns to the cart; browsing stays on the list for the next tap.
     const addFoundProduct = useCallback(
@@ -83,12 +89,7 @@ const Till = () => {
     );
 
     const cartLines = <CartLines onOpenSheet={setSheet} />;
-    const checkout = (
-        <CheckoutBar
-            onOpenSheet={setSheet}
-            onCharge={() => navigation.navigate("Payment")}
-        />
-    );
+    const checkout = <CheckoutBar onOpenSheet={setSheet} />;
     return (
         <Screen
             title="Point of sale"

@@ -75,6 +75,8 @@ export const promotion = {
     kind: "percent",
     value: "10.00",
     productIds: null,
+    firstDay: "2026-10-01",
+    lastDay: "2026-10-31",
     startsAt: "2026-10-01T00:00:00.000Z",
     endsAt: "2026-10-31T00:00:00.000Z",
     active: true,

@@ -44,6 +44,9 @@ export const calculateCumulativeShare = (
 
 /** Splits `amount` in proportion to `weights` without losing a cent. */
 export const allocateAmount = (amount, weights) => {
+    if (Big(amount).eq(0)) {
+        return weights.map(() => Big(amount));
+    }
     const totalWeight = sumDecimals(weights);
     let cumulativeWeight = Big(0);
     let allocated = Big(0);

@@ -32,8 +32,9 @@ export const createDatabase = ({ databaseUrl, clock }) => {
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         pipeline: true,
         stream: () => new BatchingSocket(),
-        // JIT compilation takes longer than any statement here runs.
-        options: "-c jit=off",
+        // JIT compilation takes longer than any statement here runs. The page cost stops a plan
+        // made while a table is small from scanning it as it grows.
+        options: "-c jit=off -c random_page_cost=1.1",
     });
     const emitConnectionError = error => events.emit("connectionError", error);
     pool.on("error", emitConnectionError);

@@ -35,25 +35,27 @@ const loadSaleContext = async (tx, user, input) => {
     const promotionIds = input.lines
         .map(line => line.promotionId)
         .filter(Boolean);
-    const [, idState, shift, products, promotions] = await Promise.all([
-        acquireAdvisoryLock(tx, input.id),
-        tx.queryRow(
-            prepareStatement(sql`
+    const [, shift, promotions, { isStored, isAbandoned, products }] =
+        await Promise.all([
+            acquireAdvisoryLock(tx, input.id),
+            lockShift(tx, user, input.shiftId),
+            findPromotions(tx, user, promotionIds),
+            // With the ids as JSON and OFFSET 0, one plan on the primary key serves carts of any size.
+            tx.queryRow(
+                prepareStatement(sql`
                 select exists (select from sales where id = ${input.id}) as is_stored,
                     exists (
                         select from abandoned_sales where id = ${input.id} and branch_id = ${input.branchId}
-                    ) as is_abandoned`),
-        ),
-        lockShift(tx, user, input.shiftId),
-        tx.queryRows(
-            prepareStatement(sql`
-                select id, name, sku, unit, price, cost, tax_rate, archived
-                from products
-                where id = any (${productIds}) and org_id = ${user.orgId}`),
-        ),
-        findPromotions(tx, user, promotionIds),
-    ]);
-    return { shift, products, promotions, ...idState };
+                    ) as is_abandoned,
+                    coalesce(json_agg(product), '[]') as products
+                from json_array_elements_text(${JSON.stringify(productIds)}) as product_id, lateral (
+                    select id, org_id, name, sku, unit, price::text, cost::text, tax_rate::text as "taxRate", archived
+                    from products where id = product_id::uuid offset 0
+                ) as product
+                where org_id = ${user.orgId}`),
+            ),
+        ]);
+    return { isStored, isAbandoned, shift, products, promotions };
 };
 
 const assertShiftAcceptsSale = (user, shift, input) => {

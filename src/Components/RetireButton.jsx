@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import ActionButton from "./ActionButton.jsx";
+import RequestButton from "./RequestButton.jsx";
 
 /** On an edit form: Delete where the record allows it, otherwise Archive; Restore once archived. */
 const RetireButton = ({
@@ -14,7 +14,7 @@ const RetireButton = ({
     return (
         <>
             {record.archived && (
-                <ActionButton
+                <RequestButton
                     label={`Restore ${noun}`}
                     variant="outline"
                     request={() => setArchived(false)}
@@ -22,7 +22,7 @@ const RetireButton = ({
                 />
             )}
             {!record.archived && !canDelete && (
-                <ActionButton
+                <RequestButton
                     label={`Archive ${noun}`}
                     variant="dangerOutline"
                     request={() => setArchived(true)}
@@ -35,7 +35,7 @@ const RetireButton = ({
                 />
             )}
             {canDelete && (
-                <ActionButton
+                <RequestButton
                     label={`Delete ${noun}`}
                     variant="dangerOutline"
                     request={() => deleteRecord(record.id)}

@@ -14,8 +14,8 @@ const Text = ({
         style={[
             variantStyles[variant],
             toneStyles[tone],
-            layoutStyles[align],
-            grow && layoutStyles.grow,
+            alignmentStyles[align],
+            grow && alignmentStyles.grow,
             style,
         ]}
     />
@@ -32,7 +32,7 @@ const toneStyles = StyleSheet.create(
     ),
 );
 
-const layoutStyles = {
+const alignmentStyles = {
     center: { textAlign: "center" },
     right: { textAlign: "right" },
     grow: { flex: 1 },

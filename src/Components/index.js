@@ -1,4 +1,3 @@
-export { default as ActionButton } from "./ActionButton.jsx";
 export { default as AddProductButton } from "./AddProductButton.jsx";
 export { default as AmountCard } from "./AmountCard.jsx";
 export { default as Badge } from "./Badge.jsx";
@@ -36,6 +35,7 @@ export { default as ProductSearchBar } from "./ProductSearchBar.jsx";
 export { default as ProgressBar } from "./ProgressBar.jsx";
 export { default as QueryContent } from "./QueryContent.jsx";
 export { default as RecordList } from "./RecordList.jsx";
+export { default as RequestButton } from "./RequestButton.jsx";
 export { default as RetireButton } from "./RetireButton.jsx";
 export { default as Row } from "./Row.jsx";
 export { default as Screen } from "./Screen.jsx";

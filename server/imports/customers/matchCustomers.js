@@ -1,4 +1,4 @@
-import { normalizeSearchText } from "../../../rules/text.js";
+import { foldSearchText } from "../../../rules/text.js";
 import { canonicalizeName } from "../planning.js";
 
 // From the surest match to the loosest.
@@ -12,7 +12,7 @@ const MATCH_KEYS = [
 
 /** What tells customers apart, without the differences of letter case, accents and punctuation. */
 export const buildIdentity = ({ name, phone, taxId }) => ({
-    name: normalizeSearchText(canonicalizeName(name)),
+    name: foldSearchText(canonicalizeName(name)),
     phone: phone?.replace(/\D/g, "").replace(/^0+/, "") ?? "",
     taxId: taxId?.replace(/[^\p{L}\d]/gu, "").toLowerCase() ?? "",
 });

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 import { normalizeBarcode, normalizeSku } from "../../../rules/products.js";
-import { normalizeSearchText } from "../../../rules/text.js";
+import { foldSearchText } from "../../../rules/text.js";
 import { canonicalizeName, findNameProblem, indexBy } from "../planning.js";
 import { quoteText } from "../problemLog.js";
 
@@ -10,7 +10,7 @@ const SKU_DIGEST_LENGTH = 12;
 /** A short SKU that depends on the whole name, but not on how it was typed. */
 const generateSku = name => {
     const canonicalName = canonicalizeName(name);
-    const prefix = normalizeSearchText(canonicalName)
+    const prefix = foldSearchText(canonicalName)
         .replace(/[^a-z\d]/g, "")
         .slice(0, SKU_PREFIX_LENGTH);
     const digest = hash("sha256", canonicalName).slice(0, SKU_DIGEST_LENGTH);

@@ -5,7 +5,7 @@ import {
     MAX_QUANTITY,
 } from "../../../rules/limits.js";
 import { MONEY_SCALE, QUANTITY_SCALE } from "../../../rules/money.js";
-import { normalizeSearchText } from "../../../rules/text.js";
+import { foldSearchText } from "../../../rules/text.js";
 import { unescapeCsvText } from "../../http/csv.js";
 import { DATE_NOTATION, parseDay } from "./dates.js";
 import { NUMBER_NOTATION, parseNumber } from "./numbers.js";
@@ -74,7 +74,7 @@ const readPercent = (cell, decimalMark) => {
 };
 
 const readBoolean = cell => {
-    const word = normalizeSearchText(String(cell));
+    const word = foldSearchText(String(cell));
     return TRUE_WORDS.test(word) || FALSE_WORDS.test(word)
         ? { value: TRUE_WORDS.test(word) }
         : { problem: "is not yes or no" };

@@ -1,11 +1,11 @@
-import { normalizeSearchText } from "../../../rules/text.js";
+import { foldSearchText } from "../../../rules/text.js";
 import { HEADER_NAMES } from "./headerNames.js";
 
 export const MAX_HEADER_LENGTH = 120;
 
 /** Reduces a header to lower-case words without accents, punctuation or a bracketed store or unit. */
 export const normalizeHeader = header =>
-    normalizeSearchText(
+    foldSearchText(
         header.slice(0, MAX_HEADER_LENGTH).replace(/([a-z])([A-Z])/g, "$1 $2"),
     )
         .replace("(%)", "%")

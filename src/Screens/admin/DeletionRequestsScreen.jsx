@@ -3,10 +3,10 @@ import {
     listDeletionRequests,
 } from "../../Api/organization.js";
 import {
-    ActionButton,
     Badge,
     ListRow,
     PagedList,
+    RequestButton,
     Screen,
 } from "../../Components/index.js";
 import { formatDay } from "../../Config/dates.js";
@@ -29,7 +29,7 @@ const renderRequest = request => (
         )}
     >
         {request.status === "open" ? (
-            <ActionButton
+            <RequestButton
                 label="Erase"
                 variant="dangerOutline"
                 request={() => completeDeletionRequest(request.id)}

@@ -5,11 +5,11 @@ import {
 } from "../../../rules/schemas/organization.js";
 import { createUser, signOutUser, updateUser } from "../../Api/organization.js";
 import {
-    ActionButton,
     Card,
     FormChoice,
     FormScreen,
     FormText,
+    RequestButton,
 } from "../../Components/index.js";
 import { toOptions, toRecordOptions } from "../../Config/labels.js";
 import { useSession } from "../../Hooks/useSession.js";
@@ -99,7 +99,7 @@ const UserFormScreen = ({ navigation, route }) => {
                 )}
             </Card>
             {user && (
-                <ActionButton
+                <RequestButton
                     label="Sign out everywhere"
                     variant="outline"
                     request={() => signOutUser(user.id)}

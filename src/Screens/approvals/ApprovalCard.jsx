@@ -2,10 +2,10 @@ import { formatQuantity } from "../../../rules/format.js";
 import { getReceiptCode } from "../../../rules/receiptCode.js";
 import { approveRequest, rejectRequest } from "../../Api/approvals.js";
 import {
-    ActionButton,
     Badge,
     Card,
     Divider,
+    RequestButton,
     Row,
     Text,
     ValueRow,
@@ -64,14 +64,14 @@ const ApprovalCard = ({ request }) => {
                 isTotal
             />
             <Row>
-                <ActionButton
+                <RequestButton
                     label="Reject"
                     variant="dangerOutline"
                     request={() => rejectRequest(request.id)}
                     successMessage="Sale rejected"
                     grow
                 />
-                <ActionButton
+                <RequestButton
                     label="Approve"
                     request={() => approveRequest(request.id)}
                     successMessage="Sale approved"

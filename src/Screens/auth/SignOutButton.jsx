@@ -1,6 +1,6 @@
 import { formatCount } from "../../../rules/format.js";
 import { signOut } from "../../Api/auth.js";
-import { ActionButton } from "../../Components/index.js";
+import { RequestButton } from "../../Components/index.js";
 import { useQueueEntries } from "../../Hooks/useCatalogue.js";
 import { isUnsettled } from "../../Offline/queueEntries.js";
 import { endSession } from "../../stores/sessionStore.js";
@@ -18,7 +18,7 @@ const SignOutButton = () => {
         confirmLabel: "Sign out",
     };
     return (
-        <ActionButton
+        <RequestButton
             label="Sign out"
             icon="log-out"
             variant="outline"

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { applyOrderAction } from "../../Api/orders.js";
 import {
-    ActionButton,
     Button,
+    RequestButton,
     Row,
     SheetButton,
 } from "../../Components/index.js";
@@ -37,13 +37,13 @@ const OrderActions = ({ order, actions }) => {
                 )}
             </Row>
             {actions.includes("send") && (
-                <ActionButton
+                <RequestButton
                     label="Send order"
                     request={() => applyOrderAction(order.id, "send")}
                 />
             )}
             {actions.includes("deliver") && (
-                <ActionButton
+                <RequestButton
                     label="Mark delivered"
                     request={() => applyOrderAction(order.id, "deliver")}
                 />

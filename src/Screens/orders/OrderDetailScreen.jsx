@@ -7,12 +7,12 @@ import {
 } from "../../../rules/orders.js";
 import { applyOrderAction, getOrder } from "../../Api/orders.js";
 import {
-    ActionButton,
     Badge,
     Card,
     ListRow,
     Notice,
     QueryContent,
+    RequestButton,
     Screen,
     ValueRow,
 } from "../../Components/index.js";
@@ -81,7 +81,7 @@ const OrderDetailScreen = ({ navigation, route }) => {
                 ))}
             </Card>
             {actions.includes("cancel") && (
-                <ActionButton
+                <RequestButton
                     label="Cancel order"
                     variant="dangerOutline"
                     request={() => applyOrderAction(orderId, "cancel")}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "../../../rules/format.js";
 import { draftSuggestedOrders } from "../../Api/orders.js";
-import { ActionButton } from "../../Components/index.js";
+import { RequestButton } from "../../Components/index.js";
 import { useSession } from "../../Hooks/useSession.js";
 import { showToast } from "../../stores/toastStore.js";
 
@@ -21,7 +21,7 @@ const SuggestOrdersButton = () => {
         }
     };
     return (
-        <ActionButton
+        <RequestButton
             label="Draft what to order"
             icon="truck"
             request={() => draftSuggestedOrders(activeBranchId)}

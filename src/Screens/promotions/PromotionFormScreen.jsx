@@ -2,13 +2,13 @@ import moment from "moment";
 import { promotionSchema } from "../../../rules/schemas/promotions.js";
 import { createPromotion, setPromotionStatus } from "../../Api/promotions.js";
 import {
-    ActionButton,
     Card,
     FormChoice,
     FormDay,
     FormScreen,
     FormText,
     Notice,
+    RequestButton,
     Row,
 } from "../../Components/index.js";
 import { toDay } from "../../Config/dates.js";
@@ -109,7 +109,7 @@ const PromotionFormScreen = ({ navigation, route }) => {
             </Card>
             <PromotionProducts form={form} />
             {promotion && (
-                <ActionButton
+                <RequestButton
                     label={promotion.active ? "Switch off" : "Switch on"}
                     variant="outline"
                     request={() =>

@@ -5,8 +5,8 @@ import {
 } from "../../../rules/refunds.js";
 import { withdrawSale } from "../../Api/sales.js";
 import {
-    ActionButton,
     Button,
+    RequestButton,
     Row,
     SheetButton,
 } from "../../Components/index.js";
@@ -62,7 +62,7 @@ const SaleActions = ({ sale }) => {
     if (sale.status === "pending_approval") {
         return (
             <Row>
-                <ActionButton
+                <RequestButton
                     label="Withdraw"
                     variant="dangerOutline"
                     request={() => withdrawSale(sale.id)}

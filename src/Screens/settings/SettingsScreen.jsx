@@ -1,10 +1,10 @@
 import { ROLE_LABELS } from "../../../rules/permissions.js";
 import { requestDeletion } from "../../Api/organization.js";
 import {
-    ActionButton,
     Card,
     ListRow,
     MenuRow,
+    RequestButton,
     Screen,
     ValueRow,
 } from "../../Components/index.js";
@@ -66,7 +66,7 @@ const SettingsScreen = ({ navigation }) => {
                 <ValueRow label="App version" value={appVersion} />
                 <ValueRow label="Server" value={serverUrl} />
             </Card>
-            <ActionButton
+            <RequestButton
                 label="Request data deletion"
                 variant="dangerOutline"
                 request={requestDeletion}

@@ -1,7 +1,7 @@
 import { formatQuantity } from "../../../rules/format.js";
 import { countLineSchema } from "../../../rules/schemas/stock.js";
 import { deleteCountLine, saveCountLine } from "../../Api/stock.js";
-import { ActionButton, FormSheet, FormText } from "../../Components/index.js";
+import { FormSheet, FormText, RequestButton } from "../../Components/index.js";
 import { useSession } from "../../Hooks/useSession.js";
 import { useSubmitForm } from "../../Hooks/useSubmitForm.js";
 
@@ -24,7 +24,7 @@ const CountLineSheet = ({ product, line, onClose }) => {
             submitLabel="Save and go on"
             secondaryAction={
                 line && (
-                    <ActionButton
+                    <RequestButton
                         label="Take out of this count"
                         variant="link"
                         request={() => deleteCountLine(line.id)}

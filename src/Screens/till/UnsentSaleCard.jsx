@@ -1,11 +1,11 @@
 import { formatCount } from "../../../rules/format.js";
 import { getReceiptCode } from "../../../rules/receiptCode.js";
 import {
-    ActionButton,
     Badge,
     Card,
     ListRow,
     Notice,
+    RequestButton,
     Row,
     ValueRow,
 } from "../../Components/index.js";
@@ -60,14 +60,14 @@ const UnsentSaleCard = ({ entry }) => {
             <Notice message={entry.refusal} />
             {entry.state === "reported" && (
                 <Row>
-                    <ActionButton
+                    <RequestButton
                         label="Remove"
                         variant="dangerOutline"
                         request={() => saleQueue.dismissEntry(entry)}
                         confirmation={DISMISS_CONFIRMATION}
                         grow
                     />
-                    <ActionButton
+                    <RequestButton
                         label="Try again"
                         variant="outline"
                         request={() => saleQueue.retryEntry(entry)}

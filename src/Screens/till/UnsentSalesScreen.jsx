@@ -1,6 +1,6 @@
 import {
-    ActionButton,
     RecordList,
+    RequestButton,
     Screen,
     StateMessage,
 } from "../../Components/index.js";
@@ -18,7 +18,7 @@ const UnsentSalesScreen = () => {
             hasList
             footer={
                 entries.some(isUnsettled) && (
-                    <ActionButton
+                    <RequestButton
                         label="Send now"
                         icon="upload-cloud"
                         request={saleQueue.flushEntries}

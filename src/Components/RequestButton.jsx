@@ -4,7 +4,7 @@ import Button from "./Button.jsx";
 import ConfirmDialog from "./ConfirmDialog.jsx";
 
 /** A button that runs `request`, after a ConfirmDialog if `confirmation` gives its props. */
-const ActionButton = ({
+const RequestButton = ({
     request,
     successMessage,
     onSuccess,
@@ -44,4 +44,4 @@ const ActionButton = ({
     );
 };
 
-export default ActionButton;
+export default RequestButton;

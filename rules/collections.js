@@ -4,3 +4,11 @@ export const groupRecords = (records, getKey) => {
     records.forEach(record => groups.get(getKey(record)).push(record));
     return groups;
 };
+
+export const indexRecords = (records, fieldName) =>
+    new Map(records.map(record => [record[fieldName], record]));
+
+export const splitIntoBatches = (items, batchSize) =>
+    Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+        items.slice(index * batchSize, (index + 1) * batchSize),
+    );

@@ -1,4 +1,5 @@
 import Big from "big.js";
+import { indexRecords } from "./collections.js";
 import { RuleError } from "./errors.js";
 import { formatQuantity } from "./format.js";
 import { hasPermission } from "./permissions.js";
@@ -70,9 +71,7 @@ export const listOrderActions = (user, order) =>
 
 /** Merges the receiver's quantities into the order's lines and adds each line's `qtyMissing`. */
 export const matchReceivedLines = (order, receivedLines) => {
-    const receivedByProductId = new Map(
-        receivedLines.map(line => [line.productId, line]),
-    );
+    const receivedByProductId = indexRecords(receivedLines, "productId");
     const coversOrder =
         receivedLines.length === order.lines.length &&
         order.lines.every(line => receivedByProductId.has(line.productId));

@@ -1,17 +1,13 @@
 import { randomUUID } from "node:crypto";
 import fastq from "fastq";
 import sql from "sql-template-tag";
+import { splitIntoBatches } from "../../rules/collections.js";
 
 // Small enough that a sale which needs one of a batch's rows waits only briefly.
 export const BATCH_SIZE = 1000;
 // Small enough that several statements fit the socket's buffer, so PostgreSQL never waits for one.
 const PIPELINED_BATCH_SIZE = 100;
 const PIPELINE_DEPTH = 6;
-
-export const splitIntoBatches = (items, batchSize = BATCH_SIZE) =>
-    Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-        items.slice(index * batchSize, (index + 1) * batchSize),
-    );
 
 /**
  * Starts `writeBatch` on each batch of `entries` in order, and resolves to its results. Batches overlap

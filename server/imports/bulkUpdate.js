@@ -1,8 +1,8 @@
 import sql, { raw } from "sql-template-tag";
+import { indexRecords } from "../../rules/collections.js";
 import { toColumnName } from "../database/naming.js";
 import { buildRecordSet } from "../database/statements.js";
 import { writeInBatches } from "./batches.js";
-import { indexBy } from "./planning.js";
 
 const joinColumnNames = (fieldNames, prefix = "") =>
     raw(fieldNames.map(name => prefix + toColumnName(name)).join(", "));
@@ -12,7 +12,7 @@ const updateBatch = async (
     { table, fieldNames, deriveFields },
     entries,
 ) => {
-    const entriesById = indexBy(entries, "id");
+    const entriesById = indexRecords(entries, "id");
     const lockedRows = await tx.queryRows(sql`
         select id, ${joinColumnNames(fieldNames)} from ${raw(table)}
         where id = any (${[...entriesById.keys()]}) and not deleted

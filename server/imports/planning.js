@@ -12,9 +12,6 @@ export const findChanges = (storedRecord, record, fieldNames) => {
         : null;
 };
 
-export const indexBy = (records, fieldName) =>
-    new Map(records.map(record => [record[fieldName], record]));
-
 export const assertBranchChosen = (branchId, subject) => {
     if (!branchId) {
         throw new HttpError(

@@ -1,5 +1,6 @@
 import Big from "big.js";
 import sql from "sql-template-tag";
+import { indexRecords } from "../../rules/collections.js";
 import { RuleError } from "../../rules/errors.js";
 import { formatQuantity } from "../../rules/format.js";
 import { sumDecimals, toMoney } from "../../rules/money.js";
@@ -20,9 +21,7 @@ const updateAverageCosts = async (tx, user, lines) => {
     const costedLines = lines.filter(
         line => line.unitCost !== null && Big(line.qtyReceived).gt(0),
     );
-    const linesByProductId = new Map(
-        costedLines.map(line => [line.productId, line]),
-    );
+    const linesByProductId = indexRecords(costedLines, "productId");
     const productIds = [...linesByProductId.keys()];
     await lockProducts(tx, user, productIds, sql`for no key update`);
     const products = await tx.queryRows(sql`

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import sql from "sql-template-tag";
-import { groupRecords } from "../../rules/collections.js";
+import { groupRecords, splitIntoBatches } from "../../rules/collections.js";
 import { MAX_LINE_COUNT } from "../../rules/limits.js";
 import {
     SALES_WINDOW_DAYS,
@@ -70,18 +70,14 @@ export const draftSuggestedOrders = async (db, user, { branchId }) => {
             suggestion => suggestion.fromBranchId,
         )) {
             const kind = fromBranchId ? "transfer" : "replenishment";
-            for (
-                let startIndex = 0;
-                startIndex < lines.length;
-                startIndex += MAX_LINE_COUNT
-            ) {
+            for (const batch of splitIntoBatches(lines, MAX_LINE_COUNT)) {
                 const id = randomUUID();
                 await createOrder(tx, user, {
                     id,
                     kind,
                     fromBranchId,
                     toBranchId: branchId,
-                    lines: lines.slice(startIndex, startIndex + MAX_LINE_COUNT),
+                    lines: batch,
                 });
                 items.push(await getOrder(tx, user, id));
             }

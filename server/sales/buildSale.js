@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { indexRecords } from "../../rules/collections.js";
 import { toQuantity } from "../../rules/money.js";
 import { settlePayments } from "../../rules/payments.js";
 import { priceCart } from "../../rules/pricing.js";
@@ -6,9 +7,6 @@ import { getBusinessDay } from "../clock.js";
 import { requireRecord } from "../http/errors.js";
 
 const NO_QUANTITY = toQuantity(0);
-
-const indexById = records =>
-    new Map(records.map(record => [record.id, record]));
 
 // A phone's clock can be wrong: a sale happened between its shift's opening and now.
 const clampSaleTime = (createdAt, shift, now) =>
@@ -20,8 +18,8 @@ const clampSaleTime = (createdAt, shift, now) =>
 
 /** Prices the request at the prices it states. Each line gets its `product` and `promotion`. */
 export const priceSaleInput = (input, { products, promotions }) => {
-    const productsById = indexById(products);
-    const promotionsById = indexById(promotions);
+    const productsById = indexRecords(products, "id");
+    const promotionsById = indexRecords(promotions, "id");
     const lines = input.lines.map(line => {
         const product = requireRecord(
             productsById.get(line.productId),

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import Big from "big.js";
 import sql from "sql-template-tag";
+import { indexRecords } from "../../rules/collections.js";
 import { RuleError } from "../../rules/errors.js";
 import { roundMoney, sumMoney } from "../../rules/money.js";
 import { sumPaymentsByMethod } from "../../rules/payments.js";
@@ -53,7 +54,7 @@ const assertReturnAllowed = (sale, shift, method) => {
 };
 
 const priceReturnLines = (sale, input) => {
-    const saleLinesById = new Map(sale.lines.map(line => [line.id, line]));
+    const saleLinesById = indexRecords(sale.lines, "id");
     return input.lines.map(({ lineId, qty, restock }) => {
         const line = requireRecord(saleLinesById.get(lineId), "sale line");
         // A line can appear twice, partly restocked and partly written off.

@@ -1,17 +1,10 @@
+import { splitIntoBatches } from "../../rules/collections.js";
 import { createSerialExecutor } from "./concurrency.js";
 
 // SQLite on older Android versions takes at most 999 parameters in a statement.
 const MAX_KEYS_PER_CALL = 500;
 
-const splitKeys = keys =>
-    Array.from(
-        { length: Math.ceil(keys.length / MAX_KEYS_PER_CALL) },
-        (_, index) =>
-            keys.slice(
-                index * MAX_KEYS_PER_CALL,
-                (index + 1) * MAX_KEYS_PER_CALL,
-            ),
-    );
+const splitKeys = keys => splitIntoBatches(keys, MAX_KEYS_PER_CALL);
 
 /** Wraps an AsyncStorage instance with JSON values. Calls run in order, which AsyncStorage does not promise. */
 export const createJsonStorage = asyncStorage => {

@@ -1,3 +1,4 @@
+import { groupRecords } from "../../../rules/collections.js";
 import { foldSearchText } from "../../../rules/text.js";
 import { canonicalizeName } from "../planning.js";
 
@@ -17,19 +18,13 @@ export const buildIdentity = ({ name, phone, taxId }) => ({
     taxId: taxId?.replace(/[^\p{L}\d]/gu, "").toLowerCase() ?? "",
 });
 
-const groupByKey = (items, keyFields) => {
-    const groups = new Map();
-    for (const item of items) {
-        const parts = keyFields.map(field => item.identity[field]);
-        if (parts.some(Boolean)) {
-            const key = parts.join("\n");
-            const group = groups.get(key) ?? [];
-            group.push(item);
-            groups.set(key, group);
-        }
-    }
-    return groups;
-};
+const groupByKey = (items, keyFields) =>
+    groupRecords(
+        [...items].filter(({ identity }) =>
+            keyFields.some(field => identity[field]),
+        ),
+        ({ identity }) => keyFields.map(field => identity[field]).join("\n"),
+    );
 
 const differsIn = (field, left, right) =>
     Boolean(left[field] && right[field]) && left[field] !== right[field];

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "../../../rules/collections.js";
 import { getBusinessDay } from "../../clock.js";
 import {
     buildCustomerSearchText,
@@ -5,7 +6,7 @@ import {
 } from "../../customers/customers.js";
 import { postToLedger } from "../../customers/ledger.js";
 import { insertRows } from "../../database/statements.js";
-import { insertInBatches, splitIntoBatches } from "../batches.js";
+import { BATCH_SIZE, insertInBatches } from "../batches.js";
 import { applyChanges } from "../bulkUpdate.js";
 
 export const UPDATABLE_FIELDS = ["name", "phone", "taxId", "creditLimit"];
@@ -76,6 +77,7 @@ const updateCustomers = async (tx, job, entries) => {
 export const buildCustomerTransactions = (job, entries) => {
     const [firstBatch = [], ...laterBatches] = splitIntoBatches(
         entries.filter(entry => !entry.isNew && entry.isChanged),
+        BATCH_SIZE,
     );
     return [
         async tx => {

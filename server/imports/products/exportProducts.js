@@ -1,6 +1,7 @@
 import sql from "sql-template-tag";
+import { splitIntoBatches } from "../../../rules/collections.js";
 import { getScopedBranchIds } from "../../http/access.js";
-import { splitIntoBatches } from "../batches.js";
+import { BATCH_SIZE } from "../batches.js";
 
 // Codes that a spreadsheet would strip of leading zeros, or show as 7.5E+12, and those that look protected already.
 const FRAGILE_CODE = /^(0\d+|\d{12,}|\d[\d.,]*e\+?\d+|'+\d[\d.,e+]*)$/i;
@@ -41,7 +42,7 @@ export const streamExportRecords = async function* (db, user, query) {
         select coalesce(json_agg(id order by name, id), '[]') as product_ids
         from products
         where org_id = ${user.orgId} and not deleted`);
-    for (const batch of splitIntoBatches(productIds)) {
+    for (const batch of splitIntoBatches(productIds, BATCH_SIZE)) {
         const products = await db.queryRows(
             buildExportQuery(user, query, batch),
         );

@@ -1,7 +1,8 @@
 import { hash } from "node:crypto";
+import { indexRecords } from "../../../rules/collections.js";
 import { normalizeBarcode, normalizeSku } from "../../../rules/products.js";
 import { foldSearchText } from "../../../rules/text.js";
-import { canonicalizeName, findNameProblem, indexBy } from "../planning.js";
+import { canonicalizeName, findNameProblem } from "../planning.js";
 import { quoteText } from "../problemLog.js";
 
 const SKU_PREFIX_LENGTH = 4;
@@ -22,8 +23,8 @@ const generateSku = name => {
  * Returns `{record, storedProduct}` for each; other rows are logged as skipped.
  */
 export const matchProducts = (rows, storedProducts, problemLog) => {
-    const storedBySku = indexBy(storedProducts, "skuKey");
-    const storedByBarcode = indexBy(storedProducts, "barcodeKey");
+    const storedBySku = indexRecords(storedProducts, "skuKey");
+    const storedByBarcode = indexRecords(storedProducts, "barcodeKey");
     const rowNumbersBySku = new Map();
     const rowNumbersByBarcode = new Map();
 

@@ -1,10 +1,11 @@
+import { splitIntoBatches } from "../../../rules/collections.js";
 import { DEFAULT_UNIT } from "../../../rules/products.js";
 import { isLowStock } from "../../../rules/stock.js";
 import { buildProductKeys } from "../../catalogue/products.js";
 import { insertRows } from "../../database/statements.js";
 import { setMinimumQuantities } from "../../stock/minimums.js";
 import { moveStock } from "../../stock/moveStock.js";
-import { BATCH_SIZE, insertInBatches, splitIntoBatches } from "../batches.js";
+import { BATCH_SIZE, insertInBatches } from "../batches.js";
 import { applyChanges } from "../bulkUpdate.js";
 
 export const UPDATABLE_FIELDS = [
@@ -134,8 +135,9 @@ export const buildProductTransactions = (job, entries) => {
     };
     return [
         writeCatalogue,
-        ...splitIntoBatches(filterByStep("deferred", changedEntries)).map(
-            batch => tx => writeStock(tx, job, batch),
-        ),
+        ...splitIntoBatches(
+            filterByStep("deferred", changedEntries),
+            BATCH_SIZE,
+        ).map(batch => tx => writeStock(tx, job, batch)),
     ];
 };

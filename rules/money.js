@@ -3,6 +3,9 @@ import Big from "big.js";
 export const MONEY_SCALE = 2;
 export const QUANTITY_SCALE = 3;
 
+// big.js parses the number 0 anew in every operation that is given it.
+export const ZERO = Big(0);
+
 export const roundMoney = value =>
     Big(value).round(MONEY_SCALE, Big.roundHalfUp);
 
@@ -14,7 +17,7 @@ export const toQuantity = value =>
     Big(value).round(QUANTITY_SCALE, Big.roundHalfUp).toFixed(QUANTITY_SCALE);
 
 export const sumDecimals = values =>
-    values.reduce((sum, value) => sum.plus(value), Big(0));
+    values.reduce((sum, value) => sum.plus(value), ZERO);
 
 /** Adds up the `field` of each record and returns a money string. */
 export const sumMoney = (records, field) =>
@@ -39,17 +42,17 @@ export const calculateCumulativeShare = (
     totalWeight,
 ) =>
     Big(totalWeight).eq(0)
-        ? Big(0)
+        ? ZERO
         : roundMoney(Big(amount).times(cumulativeWeight).div(totalWeight));
 
 /** Splits `amount` in proportion to `weights` without losing a cent. */
 export const allocateAmount = (amount, weights) => {
     if (Big(amount).eq(0)) {
-        return weights.map(() => Big(amount));
+        return weights.map(() => ZERO);
     }
     const totalWeight = sumDecimals(weights);
-    let cumulativeWeight = Big(0);
-    let allocated = Big(0);
+    let cumulativeWeight = ZERO;
+    let allocated = ZERO;
     return weights.map(weight => {
         cumulativeWeight = cumulativeWeight.plus(weight);
         const share = calculateCumulativeShare(

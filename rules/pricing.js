@@ -8,14 +8,13 @@ import {
     sumDecimals,
     sumMoney,
     toMoney,
+    ZERO,
 } from "./money.js";
 import { hasPermission } from "./permissions.js";
 import { calculatePromotionDiscount } from "./promotions.js";
 
 const CASHIER_DISCOUNT_CAP_PERCENT = 20;
 export const DISCOUNT_CAP_MESSAGE = `A discount above ${CASHIER_DISCOUNT_CAP_PERCENT}% needs a manager.`;
-
-const ZERO = Big(0);
 
 const calculateManualDiscount = (discount, base) => {
     if (!discount) {

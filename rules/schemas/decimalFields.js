@@ -2,19 +2,19 @@ import Big from "big.js";
 import { mixed } from "yup";
 import { isAmbiguousDecimal, parseDecimalInput } from "../decimalInput.js";
 import { MAX_MONEY, MAX_QUANTITY } from "../limits.js";
-import { MONEY_SCALE, QUANTITY_SCALE } from "../money.js";
+import { MONEY_SCALE, QUANTITY_SCALE, ZERO } from "../money.js";
 
 const SIGN_RULES = {
     any: { isValid: () => true },
     nonNegative: {
-        isValid: value => value.gte(0),
+        isValid: value => value.gte(ZERO),
         requirement: "cannot be negative",
     },
     positive: {
-        isValid: value => value.gt(0),
+        isValid: value => value.gt(ZERO),
         requirement: "must be more than 0",
     },
-    nonZero: { isValid: value => !value.eq(0), requirement: "cannot be 0" },
+    nonZero: { isValid: value => !value.eq(ZERO), requirement: "cannot be 0" },
 };
 
 const parseValue = value =>
@@ -73,13 +73,17 @@ const defineDecimal = (label, constraints) =>
         });
 
 export const defineMoney = (label, sign = "nonNegative") =>
-    defineDecimal(label, { scale: MONEY_SCALE, max: MAX_MONEY, sign });
+    defineDecimal(label, { scale: MONEY_SCALE, max: Big(MAX_MONEY), sign });
 
 export const defineQuantity = (label, sign = "positive") =>
-    defineDecimal(label, { scale: QUANTITY_SCALE, max: MAX_QUANTITY, sign });
+    defineDecimal(label, {
+        scale: QUANTITY_SCALE,
+        max: Big(MAX_QUANTITY),
+        sign,
+    });
 
 export const defineTaxRate = label =>
-    defineDecimal(label, { scale: 3, max: "100", sign: "nonNegative" });
+    defineDecimal(label, { scale: 3, max: Big(100), sign: "nonNegative" });
 
 export const definePercent = label =>
-    defineDecimal(label, { scale: 2, max: "100", sign: "positive" });
+    defineDecimal(label, { scale: 2, max: Big(100), sign: "positive" });

@@ -3,8 +3,9 @@ import sql from "sql-template-tag";
 import { APPROVAL_TIMEOUT_MINUTES } from "../../rules/credit.js";
 import { formatMoney } from "../../rules/format.js";
 import { addMinutes } from "../clock.js";
+import { buildRowInsert } from "../database/inserts.js";
 import { queryPage } from "../database/pagination.js";
-import { buildInsert, updateRow } from "../database/statements.js";
+import { updateRow } from "../database/statements.js";
 import { getScopedBranchIds, requireBranchRecord } from "../http/access.js";
 import { enqueueJob } from "../jobs/queue.js";
 import { resolveNotifications } from "../notifications/inbox.js";
@@ -58,21 +59,19 @@ export const requestApproval = async (
     await moveStock(tx, user, {
         changes: buildStockChanges(sale, qty => ({ reserved: qty })),
     });
-    const insert = buildInsert("approval_requests", [
-        {
-            id: randomUUID(),
-            orgId,
-            branchId,
-            saleId,
-            customerId,
-            amountOver,
-            exceedsDiscountCap,
-            requestedBy: user.id,
-            status: "pending",
-            createdAt: tx.now,
-            expiresAt: addMinutes(tx.now, APPROVAL_TIMEOUT_MINUTES),
-        },
-    ]);
+    const insert = buildRowInsert("approval_requests", {
+        id: randomUUID(),
+        orgId,
+        branchId,
+        saleId,
+        customerId,
+        amountOver,
+        exceedsDiscountCap,
+        requestedBy: user.id,
+        status: "pending",
+        createdAt: tx.now,
+        expiresAt: addMinutes(tx.now, APPROVAL_TIMEOUT_MINUTES),
+    });
     const request = await tx.queryRow(sql`${insert} returning *`);
     await notifyPermittedUsers(
         tx,

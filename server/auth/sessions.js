@@ -1,7 +1,8 @@
 import { hash, randomBytes } from "node:crypto";
 import sql from "sql-template-tag";
 import { addMinutes } from "../clock.js";
-import { insertRow, prepareStatement } from "../database/statements.js";
+import { insertRow } from "../database/inserts.js";
+import { prepareStatement } from "../database/statements.js";
 import { HttpError } from "../http/errors.js";
 
 const SESSION_LIFETIME_MINUTES = 30 * 24 * 60;
@@ -11,13 +12,16 @@ const TOKEN_BYTES = 32;
 export const ACTING_USER_QUERY = sql`
     select users.id, users.org_id, users.name, users.email, users.role, users.disabled,
         organizations.currency, organizations.time_zone,
-        array(select id from branches where org_id = users.org_id) as org_branch_ids,
-        case users.role
-            when 'admin' then array(select id from branches where org_id = users.org_id order by seq)
+        to_json(org_branch_ids) as org_branch_ids,
+        to_json(case users.role
+            when 'admin' then org_branch_ids
             else array(select branch_id from user_branches where user_id = users.id)
-        end as branch_ids
+        end) as branch_ids
     from users
-    join organizations on organizations.id = users.org_id`;
+    join organizations on organizations.id = users.org_id
+    cross join lateral (
+        select array(select id from branches where org_id = users.org_id order by seq) as org_branch_ids offset 0
+    ) as org_branches`;
 
 const hashToken = token => hash("sha256", token, "base64url");
 

@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { addMinutes } from "../clock.js";
-import { insertRow } from "../database/statements.js";
+import { insertRow } from "../database/inserts.js";
 import { HttpError } from "../http/errors.js";
 
 const WINDOW_MINUTES = 15;

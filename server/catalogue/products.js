@@ -5,7 +5,8 @@ import {
     normalizeBarcode,
     normalizeSku,
 } from "../../rules/products.js";
-import { insertRow, updateRow } from "../database/statements.js";
+import { insertRow } from "../database/inserts.js";
+import { updateRow } from "../database/statements.js";
 import { requireRecord } from "../http/errors.js";
 
 /** The columns derived from a product's name, SKU and barcode. */

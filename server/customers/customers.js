@@ -2,12 +2,9 @@ import Big from "big.js";
 import sql from "sql-template-tag";
 import { RuleError } from "../../rules/errors.js";
 import { buildSearchText } from "../../rules/text.js";
+import { insertRow } from "../database/inserts.js";
 import { queryPage } from "../database/pagination.js";
-import {
-    buildSearchCondition,
-    insertRow,
-    updateRow,
-} from "../database/statements.js";
+import { buildSearchCondition, updateRow } from "../database/statements.js";
 import { assertPermission } from "../http/access.js";
 import { requireRecord } from "../http/errors.js";
 

@@ -2,7 +2,7 @@ import Big from "big.js";
 import sql from "sql-template-tag";
 import { RuleError } from "../../rules/errors.js";
 import { formatMoney } from "../../rules/format.js";
-import { insertRow } from "../database/statements.js";
+import { insertRow } from "../database/inserts.js";
 import { raiseFlags } from "../flags/flags.js";
 import { requireBranchRecord } from "../http/access.js";
 import { lockCustomer } from "./customers.js";

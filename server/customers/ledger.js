@@ -1,10 +1,11 @@
-import { randomUUID } from "node:crypto";
 import Big from "big.js";
 import sql from "sql-template-tag";
 import { toMoney } from "../../rules/money.js";
 import { getBusinessDay } from "../clock.js";
+import { createOrderedId } from "../database/ids.js";
+import { insertRows } from "../database/inserts.js";
 import { queryPage } from "../database/pagination.js";
-import { buildRecordSet, insertRows } from "../database/statements.js";
+import { buildRecordSet } from "../database/statements.js";
 import { getCustomer, signalCustomerChange } from "./customers.js";
 
 /**
@@ -42,7 +43,7 @@ export const postToLedger = async (tx, user, postings) => {
                 refId = null,
                 createdAt = tx.now,
             }) => ({
-                id: randomUUID(),
+                id: createOrderedId(),
                 customerId,
                 branchId,
                 source,

@@ -21,27 +21,6 @@ export const buildRecordSet = (table, records) => {
     return sql`json_populate_recordset(null::${raw(table)}, ${JSON.stringify(rows)})`;
 };
 
-/** Builds an insert of one or more camelCase records. The first record decides the columns. */
-export const buildInsert = (table, records) => {
-    const columns = raw(Object.keys(records[0]).map(toColumnName).join(", "));
-    return sql`insert into ${raw(table)} (${columns}) select ${columns} from ${buildRecordSet(table, records)}`;
-};
-
-export const insertRows = async (db, table, records) => {
-    if (records.length > 0) {
-        await db.execute(prepareStatement(buildInsert(table, records)));
-    }
-};
-
-/** Like insertRows, without a round trip of its own. A failure fails the transaction. */
-export const queueRows = (tx, table, records) => {
-    if (records.length > 0) {
-        tx.queueInsert(buildInsert(table, records));
-    }
-};
-
-export const insertRow = (db, table, record) => insertRows(db, table, [record]);
-
 /** Sets the fields of `changes` that are not undefined on the row with this `id`. */
 export const updateRow = async (db, table, id, changes) => {
     const assignments = Object.entries(changes)

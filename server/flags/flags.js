@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
+import { insertRows } from "../database/inserts.js";
 import { queryPage } from "../database/pagination.js";
-import { insertRows } from "../database/statements.js";
 import { getScopedBranchIds, requireBranchRecord } from "../http/access.js";
 
 const FLAG_QUERY = sql`

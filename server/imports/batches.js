@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import fastq from "fastq";
 import sql from "sql-template-tag";
 import { splitIntoBatches } from "../../rules/collections.js";
+import { createOrderedId } from "../database/ids.js";
 
 // Small enough that a sale which needs one of a batch's rows waits only briefly.
 export const BATCH_SIZE = 1000;
@@ -26,10 +26,8 @@ export const writeInBatches = async (tx, entries, writeBatch) => {
 
 /** Like writeInBatches, but first gives each entry an `id`. */
 export const insertInBatches = (tx, entries, insertBatch) => {
-    // Ascending ids keep each batch within a few index pages.
-    const ids = entries.map(() => randomUUID()).sort();
-    entries.forEach((entry, index) => {
-        entry.id = ids[index];
-    });
+    for (const entry of entries) {
+        entry.id = createOrderedId();
+    }
     return writeInBatches(tx, entries, insertBatch);
 };

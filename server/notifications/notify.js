@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import sql from "sql-template-tag";
 import { ROLES_BY_PERMISSION } from "../../rules/permissions.js";
-import { insertRows } from "../database/statements.js";
+import { insertRows } from "../database/inserts.js";
 import { enqueueJob } from "../jobs/queue.js";
 
 const EMAILED_KINDS = ["approval_requested", "order_assigned"];

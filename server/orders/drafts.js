@@ -6,12 +6,8 @@ import {
     isActionPermitted,
 } from "../../rules/orders.js";
 import { lockProducts } from "../catalogue/products.js";
-import {
-    acquireAdvisoryLock,
-    insertRow,
-    insertRows,
-    updateRow,
-} from "../database/statements.js";
+import { insertRow, insertRows } from "../database/inserts.js";
+import { acquireAdvisoryLock, updateRow } from "../database/statements.js";
 import { assertOrganizationBranch } from "../http/access.js";
 import { createForbiddenError } from "../http/errors.js";
 import { notifyPermittedUsers } from "../notifications/notify.js";

@@ -1,4 +1,5 @@
-import { insertRow, updateRow } from "../database/statements.js";
+import { insertRow } from "../database/inserts.js";
+import { updateRow } from "../database/statements.js";
 
 export const signalOrderChange = (tx, { orgId }) =>
     tx.queueSignal({ topic: "orders", orgId });

@@ -1,12 +1,9 @@
 import sql from "sql-template-tag";
 import { RuleError } from "../../rules/errors.js";
 import { DISPATCHED_STATUSES } from "../../rules/orders.js";
+import { insertRow } from "../database/inserts.js";
 import { queryPage } from "../database/pagination.js";
-import {
-    acquireAdvisoryLock,
-    insertRow,
-    updateRow,
-} from "../database/statements.js";
+import { acquireAdvisoryLock, updateRow } from "../database/statements.js";
 import { requireRecord } from "../http/errors.js";
 
 export const buildBranchQuery = user =>

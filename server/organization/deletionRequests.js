@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import sql from "sql-template-tag";
 import { RuleError } from "../../rules/errors.js";
+import { buildRowInsert } from "../database/inserts.js";
 import { queryPage } from "../database/pagination.js";
-import { buildInsert, updateRow } from "../database/statements.js";
+import { updateRow } from "../database/statements.js";
 import { requireRecord } from "../http/errors.js";
 import { notifyPermittedUsers } from "../notifications/notify.js";
 import { eraseUser } from "./users.js";
@@ -32,15 +33,13 @@ export const listDeletionRequests = (db, user, page) =>
 /** A user has at most one open request; asking again returns it. */
 export const requestDeletion = async (tx, user, input) => {
     const id = input.id ?? randomUUID();
-    const insert = buildInsert("deletion_requests", [
-        {
-            id,
-            orgId: user.orgId,
-            userId: user.id,
-            status: "open",
-            createdAt: tx.now,
-        },
-    ]);
+    const insert = buildRowInsert("deletion_requests", {
+        id,
+        orgId: user.orgId,
+        userId: user.id,
+        status: "open",
+        createdAt: tx.now,
+    });
     const isNew =
         (await tx.execute(sql`${insert} on conflict do nothing`)) === 1;
     if (isNew) {

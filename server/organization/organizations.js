@@ -6,7 +6,8 @@ import {
     organizationSchema,
     userSchema,
 } from "../../rules/schemas/organization.js";
-import { insertRow, updateRow } from "../database/statements.js";
+import { insertRow } from "../database/inserts.js";
+import { updateRow } from "../database/statements.js";
 import { HttpError } from "../http/errors.js";
 import { buildBranchQuery, createBranch } from "./branches.js";
 import { createUser } from "./users.js";

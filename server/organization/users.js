@@ -4,13 +4,9 @@ import { setPassword } from "../auth/credentials.js";
 import { hashPassword } from "../auth/passwords.js";
 import { revokeUserSessions } from "../auth/sessions.js";
 import { clearFailures } from "../auth/throttle.js";
+import { insertRow, insertRows } from "../database/inserts.js";
 import { queryPage } from "../database/pagination.js";
-import {
-    acquireAdvisoryLock,
-    insertRow,
-    insertRows,
-    updateRow,
-} from "../database/statements.js";
+import { acquireAdvisoryLock, updateRow } from "../database/statements.js";
 import { assertOrganizationBranch } from "../http/access.js";
 import { requireRecord } from "../http/errors.js";
 

@@ -1,8 +1,8 @@
 import sql from "sql-template-tag";
 import { lockProducts } from "../catalogue/products.js";
 import { addDays, getBusinessDay, getDayStart } from "../clock.js";
+import { insertRow } from "../database/inserts.js";
 import { queryPage } from "../database/pagination.js";
-import { insertRow } from "../database/statements.js";
 import { HttpError, requireRecord } from "../http/errors.js";
 
 export const PROMOTION_COLUMNS = sql`

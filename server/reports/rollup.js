@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
-import { acquireAdvisoryLock, queueRows } from "../database/statements.js";
+import { queueRow } from "../database/inserts.js";
+import { acquireAdvisoryLock } from "../database/statements.js";
 
 const BATCH_EVENT_COUNT = 5000;
 
@@ -7,7 +8,7 @@ export const TOTAL_PERIODS = sql`(values ('day'), ('month'), ('year')) as period
 
 /** Queues a sale, void or return (`{orgId, kind, refId}`) for the daily totals. */
 export const queueReportEvent = (tx, event) =>
-    queueRows(tx, "report_events", [event]);
+    queueRow(tx, "report_events", event);
 
 /**
  * Consumes one batch of events and adds it to the totals in a single statement. A void is

@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { indexRecords } from "../../rules/collections.js";
 import { toQuantity } from "../../rules/money.js";
 import { settlePayments } from "../../rules/payments.js";
 import { priceCart } from "../../rules/pricing.js";
 import { getBusinessDay } from "../clock.js";
+import { createOrderedId } from "../database/ids.js";
 import { requireRecord } from "../http/errors.js";
 
 const NO_QUANTITY = toQuantity(0);
@@ -34,7 +34,7 @@ export const priceSaleInput = (input, { products, promotions }) => {
 };
 
 const buildLineRow = (line, lineIndex, saleId) => ({
-    id: randomUUID(),
+    id: createOrderedId(),
     saleId,
     lineIndex,
     productId: line.productId,
@@ -54,7 +54,10 @@ const buildLineRow = (line, lineIndex, saleId) => ({
 export const settleSaleInput = (input, cart) => {
     const { payments, change } = settlePayments(cart.total, input.payments);
     return {
-        payments: payments.map(payment => ({ id: randomUUID(), ...payment })),
+        payments: payments.map(payment => ({
+            id: createOrderedId(),
+            ...payment,
+        })),
         change,
     };
 };
@@ -84,7 +87,9 @@ export const buildSale = ({
         total: cart.total,
         taxTotal: cart.taxTotal,
         change: settlement.change,
-        pendingPayments: needsApproval ? settlement.payments : null,
+        pendingPayments: needsApproval
+            ? JSON.stringify(settlement.payments)
+            : null,
         offline: Boolean(input.offline),
         late: shift.status === "closed",
         businessDay: getBusinessDay(createdAt, timeZone),

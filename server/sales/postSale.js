@@ -1,8 +1,10 @@
 import Big from "big.js";
+import { ZERO } from "../../rules/money.js";
 import { sumPaymentsByMethod } from "../../rules/payments.js";
 import { lockSaleCustomer } from "../customers/customers.js";
 import { postToLedger } from "../customers/ledger.js";
-import { queueRows, updateRow } from "../database/statements.js";
+import { queueRows } from "../database/inserts.js";
+import { updateRow } from "../database/statements.js";
 import { raiseFlags } from "../flags/flags.js";
 import { queueReportEvent } from "../reports/rollup.js";
 import { moveStock } from "../stock/moveStock.js";
@@ -41,6 +43,8 @@ export const queueSalePayments = (tx, sale, payments, fields) => {
             method,
             amount,
             tendered,
+        })),
+        {
             saleId,
             branchId,
             shiftId,
@@ -49,7 +53,7 @@ export const queueSalePayments = (tx, sale, payments, fields) => {
             late,
             createdAt,
             ...fields,
-        })),
+        },
     );
 };
 
@@ -83,7 +87,7 @@ export const postSale = async (tx, user, sale, { isReserved = false } = {}) => {
         changes: buildStockChanges(sale, qty => ({
             type: "sale",
             quantity: qty.neg(),
-            reserved: isReserved ? qty.neg() : 0,
+            reserved: isReserved ? qty.neg() : ZERO,
         })),
         refId: sale.id,
         onShortage: sale.offline || isReserved ? "adjust" : "refuse",

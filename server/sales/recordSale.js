@@ -12,10 +12,10 @@ import {
     requestApproval,
 } from "../approvals/requests.js";
 import { lockSaleCustomer } from "../customers/customers.js";
+import { queueRow, queueRows } from "../database/inserts.js";
 import {
     acquireAdvisoryLock,
     prepareStatement,
-    queueRows,
 } from "../database/statements.js";
 import { createForbiddenError, HttpError } from "../http/errors.js";
 import { findPromotions } from "../promotions/promotions.js";
@@ -154,7 +154,7 @@ const createSale = async (tx, user, input, context) => {
         throw new RuleError(conflicts[0].kind, conflicts[0].message);
     }
 
-    queueRows(tx, "sales", [saleRow]);
+    queueRow(tx, "sales", saleRow);
     queueRows(tx, "sale_lines", lineRows);
     if (needsApproval) {
         return {

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import Big from "big.js";
 import sql from "sql-template-tag";
 import { indexRecords } from "../../rules/collections.js";
@@ -7,7 +6,8 @@ import { roundMoney, sumMoney } from "../../rules/money.js";
 import { sumPaymentsByMethod } from "../../rules/payments.js";
 import { calculateRefundShare, splitRefund } from "../../rules/refunds.js";
 import { getBusinessDay } from "../clock.js";
-import { insertRow, insertRows } from "../database/statements.js";
+import { createOrderedId } from "../database/ids.js";
+import { insertRow, insertRows } from "../database/inserts.js";
 import { assertBranchAccess } from "../http/access.js";
 import { requireRecord } from "../http/errors.js";
 import { queueReportEvent } from "../reports/rollup.js";
@@ -119,7 +119,7 @@ export const createReturn = async (
     const refunds = splitRefund(sale, total, method).map(refund => {
         const amount = Big(refund.amount).neg();
         return {
-            id: randomUUID(),
+            id: createOrderedId(),
             method: refund.method,
             amount,
             tendered: amount,

@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
 import Big from "big.js";
 import { RuleError } from "../../rules/errors.js";
 import { sumPaymentsByMethod } from "../../rules/payments.js";
 import { findVoidObstacle } from "../../rules/refunds.js";
+import { createOrderedId } from "../database/ids.js";
 import { updateRow } from "../database/statements.js";
 import { assertBranchAccess } from "../http/access.js";
 import { queueReportEvent } from "../reports/rollup.js";
@@ -29,7 +29,7 @@ export const voidSale = async (tx, user, saleId, { reason }, { manager }) => {
         voidReason: reason,
     });
     const reversals = sale.payments.map(({ method, amount, tendered }) => ({
-        id: randomUUID(),
+        id: createOrderedId(),
         method,
         amount: Big(amount).neg(),
         tendered: Big(tendered).neg(),

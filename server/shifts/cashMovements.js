@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { insertRow } from "../database/statements.js";
+import { insertRow } from "../database/inserts.js";
 import {
     assertShiftOpen,
     assertShiftOwnerOrSupervisor,

@@ -3,10 +3,10 @@ import sql from "sql-template-tag";
 import { RuleError } from "../../rules/errors.js";
 import { toMoney } from "../../rules/money.js";
 import { hasPermission } from "../../rules/permissions.js";
+import { insertRow } from "../database/inserts.js";
 import { queryPage } from "../database/pagination.js";
 import {
     buildOptionalFilter,
-    insertRow,
     prepareStatement,
 } from "../database/statements.js";
 import {

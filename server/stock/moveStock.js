@@ -1,28 +1,44 @@
-import { randomUUID } from "node:crypto";
 import Big from "big.js";
 import sql from "sql-template-tag";
-import { toQuantity } from "../../rules/money.js";
+import { indexRecords } from "../../rules/collections.js";
+import { ZERO } from "../../rules/money.js";
 import {
     createShortageError,
     getAvailableQuantity,
 } from "../../rules/stock.js";
-import { prepareStatement, queueRows } from "../database/statements.js";
+import { createOrderedId } from "../database/ids.js";
+import { buildInsert, queueRows } from "../database/inserts.js";
+import { prepareStatement } from "../database/statements.js";
 import { alertLowStock } from "./lowStock.js";
 
 const getLevelKey = ({ productId, branchId }) => `${productId} ${branchId}`;
 
+const parseChange = change => ({
+    levelKey: getLevelKey(change),
+    id: change.id,
+    productId: change.productId,
+    branchId: change.branchId,
+    type: change.type,
+    reason: change.reason,
+    quantity: Big(change.quantity ?? ZERO),
+    reserved: Big(change.reserved ?? ZERO),
+    initialMinimum: change.initialMinimum ?? 0,
+});
+
 const sumChangesByLevel = changes => {
     const netChanges = new Map();
     for (const change of changes) {
-        const { productId, branchId, quantity = 0, reserved = 0 } = change;
-        const previous = netChanges.get(getLevelKey(change));
-        netChanges.set(getLevelKey(change), {
-            productId,
-            branchId,
-            quantity: Big(quantity).plus(previous?.quantity ?? 0),
-            reserved: Big(reserved).plus(previous?.reserved ?? 0),
-            initialMinimum: change.initialMinimum ?? 0,
-        });
+        const previous = netChanges.get(change.levelKey);
+        netChanges.set(
+            change.levelKey,
+            previous
+                ? {
+                      ...change,
+                      quantity: change.quantity.plus(previous.quantity),
+                      reserved: change.reserved.plus(previous.reserved),
+                  }
+                : change,
+        );
     }
     return netChanges;
 };
@@ -30,30 +46,34 @@ const sumChangesByLevel = changes => {
 /** Applies `changes` and returns the new levels. The ORDER BY fixes the order of the row locks. */
 const updateLevels = async (tx, changes) => {
     const netChanges = sumChangesByLevel(changes);
-    const rows = [...netChanges.values()];
+    const rows = [...netChanges.values()].map(change => ({
+        productId: change.productId,
+        branchId: change.branchId,
+        quantity: change.quantity,
+        reserved: change.reserved,
+        minQuantity: change.initialMinimum,
+    }));
     const levels = await tx.queryRows(
         prepareStatement(sql`
-            insert into stock (product_id, branch_id, quantity, reserved, min_quantity, updated_at)
-            select *, ${tx.now}::timestamptz
-            from json_to_recordset(${JSON.stringify(rows)})
-                as change ("productId" uuid, "branchId" uuid, quantity numeric, reserved numeric, "initialMinimum" numeric)
-            order by 1, 2
+            ${buildInsert("stock", rows, { updatedAt: tx.now })} order by 1, 2
             on conflict (product_id, branch_id) do update
             set quantity = stock.quantity + excluded.quantity,
                 reserved = stock.reserved + excluded.reserved,
                 updated_at = excluded.updated_at
             returning product_id, branch_id, quantity, reserved, min_quantity, counted_at, low_alert_day`),
     );
-    return levels.map(level => ({
-        netChange: netChanges.get(getLevelKey(level)),
-        ...level,
-    }));
+    for (const level of levels) {
+        level.quantity = Big(level.quantity);
+        level.netChange = netChanges.get(getLevelKey(level));
+        level.key = level.netChange.levelKey;
+    }
+    return levels;
 };
 
 const assertStockAvailable = async (tx, levels) => {
     const shortLevel = levels.find(
         level =>
-            getAvailableQuantity(level).lt(0) &&
+            getAvailableQuantity(level).lt(ZERO) &&
             getAvailableQuantity(level.netChange).lt(0),
     );
     if (shortLevel) {
@@ -96,43 +116,31 @@ const findCorrection = (
 };
 
 // Works backwards from the final levels to the quantity after each movement.
-const buildMovementRows = (movements, levels, sharedFields) => {
+const buildMovementRows = (movements, levels) => {
     const quantities = new Map(
-        levels.map(level => [getLevelKey(level), Big(level.quantity)]),
+        levels.map(level => [level.key, level.quantity]),
     );
     return movements
         .toReversed()
-        .map(movement => {
-            const {
-                id = randomUUID(),
-                productId,
-                branchId,
-                type,
-                quantity,
-                reason = null,
-            } = movement;
-            const quantityAfter = quantities.get(getLevelKey(movement));
-            quantities.set(
-                getLevelKey(movement),
-                quantityAfter.minus(quantity),
-            );
-            return {
-                id,
-                productId,
-                branchId,
-                type,
-                reason,
-                quantity: toQuantity(quantity),
-                quantityAfter: toQuantity(quantityAfter),
-                ...sharedFields,
-            };
-        })
+        .map(
+            ({ levelKey, id, productId, branchId, type, reason, quantity }) => {
+                const quantityAfter = quantities.get(levelKey);
+                quantities.set(levelKey, quantityAfter.minus(quantity));
+                return {
+                    id: id ?? createOrderedId(),
+                    productId,
+                    branchId,
+                    type,
+                    reason,
+                    quantity,
+                    quantityAfter,
+                };
+            },
+        )
         .reverse();
 };
 
-const mergeLevels = levels => [
-    ...new Map(levels.map(level => [getLevelKey(level), level])).values(),
-];
+const mergeLevels = levels => [...indexRecords(levels, "key").values()];
 
 /**
  * The only writer of stock levels and movements. Call it once per transaction, after any
@@ -159,7 +167,8 @@ export const moveStock = async (
         summarizeAlerts,
     },
 ) => {
-    let levels = await updateLevels(tx, changes);
+    let appliedChanges = changes.map(parseChange);
+    let levels = await updateLevels(tx, appliedChanges);
     if (onShortage === "refuse") {
         await assertStockAvailable(tx, levels);
     }
@@ -171,29 +180,24 @@ export const moveStock = async (
                   .filter(Boolean)
             : [];
     if (corrections.length > 0) {
+        const adjustments = corrections.map(parseChange);
         levels = mergeLevels([
             ...levels,
-            ...(await updateLevels(tx, corrections)),
+            ...(await updateLevels(tx, adjustments)),
         ]);
+        appliedChanges = [...adjustments, ...appliedChanges];
     }
 
-    const movements = [...corrections, ...changes].filter(
-        ({ type, quantity }) => type && !Big(quantity).eq(0),
+    const movements = appliedChanges.filter(
+        ({ type, quantity }) => type && !quantity.eq(ZERO),
     );
-    const movedKeys = new Set(movements.map(getLevelKey));
-    const movedLevels = levels.filter(level =>
-        movedKeys.has(getLevelKey(level)),
-    );
-    const sharedFields = {
+    const movedKeys = new Set(movements.map(({ levelKey }) => levelKey));
+    const movedLevels = levels.filter(({ key }) => movedKeys.has(key));
+    queueRows(tx, "stock_movements", buildMovementRows(movements, levels), {
         refId,
         userId: user.id,
         createdAt: occurredAt ?? tx.now,
-    };
-    queueRows(
-        tx,
-        "stock_movements",
-        buildMovementRows(movements, levels, sharedFields),
-    );
+    });
     await alertLowStock(tx, user, movedLevels, { summarizeAlerts });
 
     for (const branchId of new Set(levels.map(level => level.branchId))) {

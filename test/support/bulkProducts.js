@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { buildProductKeys } from "../../server/catalogue/products.js";
-import { insertRows } from "../../server/database/statements.js";
+import { insertRows } from "../../server/database/inserts.js";
 
 /** Inserts `productCount` products at 1.00, with no stock, in one statement, and returns them. */
 export const insertBulkProducts = async (db, orgId, productCount) => {

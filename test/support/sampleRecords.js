@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { hashPassword } from "../../server/auth/passwords.js";
-import { insertRow } from "../../server/database/statements.js";
+import { insertRow } from "../../server/database/inserts.js";
 import { buildAccountPayment, buildLine } from "./testShop.js";
 
 /** The cost of every sample product. No other sample amount equals it. */

@@ -6,7 +6,7 @@ import { ROLE_LABELS, ROLES } from "../../rules/permissions.js";
 import { hashPassword } from "../../server/auth/passwords.js";
 import { createSession } from "../../server/auth/sessions.js";
 import { postToLedger } from "../../server/customers/ledger.js";
-import { insertRow, insertRows } from "../../server/database/statements.js";
+import { insertRow, insertRows } from "../../server/database/inserts.js";
 
 export const TEST_PASSWORD = "correct horse battery";
 

@@ -5,7 +5,7 @@ import {
     signalCustomerChange,
 } from "../../customers/customers.js";
 import { postToLedger } from "../../customers/ledger.js";
-import { insertRows } from "../../database/statements.js";
+import { insertRows } from "../../database/inserts.js";
 import { BATCH_SIZE, insertInBatches } from "../batches.js";
 import { applyChanges } from "../bulkUpdate.js";
 
@@ -19,9 +19,8 @@ const CUSTOMER_TABLE = {
     }),
 };
 
-const buildCustomerRow = ({ id, record }, orgId) => ({
+const buildCustomerRow = ({ id, record }) => ({
     id,
-    orgId,
     name: record.name,
     phone: record.phone ?? null,
     taxId: record.taxId ?? null,
@@ -53,11 +52,9 @@ const postOpeningBalances = (tx, { user, branchId }, entries) =>
     );
 
 const createCustomers = async (tx, job, entries) => {
-    await insertRows(
-        tx,
-        "customers",
-        entries.map(entry => buildCustomerRow(entry, job.user.orgId)),
-    );
+    await insertRows(tx, "customers", entries.map(buildCustomerRow), {
+        orgId: job.user.orgId,
+    });
     await postOpeningBalances(tx, job, entries);
 };
 

@@ -2,7 +2,7 @@ import { splitIntoBatches } from "../../../rules/collections.js";
 import { DEFAULT_UNIT } from "../../../rules/products.js";
 import { isLowStock } from "../../../rules/stock.js";
 import { buildProductKeys } from "../../catalogue/products.js";
-import { insertRows } from "../../database/statements.js";
+import { insertRows } from "../../database/inserts.js";
 import { setMinimumQuantities } from "../../stock/minimums.js";
 import { moveStock } from "../../stock/moveStock.js";
 import { BATCH_SIZE, insertInBatches } from "../batches.js";
@@ -25,9 +25,8 @@ const PRODUCT_TABLE = {
     deriveFields: buildProductKeys,
 };
 
-const buildProductRow = ({ id, record }, orgId) => ({
+const buildProductRow = ({ id, record }) => ({
     id,
-    orgId,
     sku: record.sku,
     name: record.name,
     price: record.price,
@@ -119,11 +118,9 @@ export const buildProductTransactions = (job, entries) => {
             changedEntries,
         );
         await insertInBatches(tx, newEntries, async batch => {
-            await insertRows(
-                tx,
-                "products",
-                batch.map(entry => buildProductRow(entry, orgId)),
-            );
+            await insertRows(tx, "products", batch.map(buildProductRow), {
+                orgId,
+            });
             await writeStock(tx, job, filterByStep("insert", batch));
         });
         await writeStock(

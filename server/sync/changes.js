@@ -1,12 +1,18 @@
 import sql, { empty, join } from "sql-template-tag";
 import { hasPermission } from "../../rules/permissions.js";
-import { decodeCursor, encodeCursor } from "../database/pagination.js";
+import {
+    decodeCursor,
+    encodeCursor,
+    queryPage,
+} from "../database/pagination.js";
 import { PROMOTION_COLUMNS } from "../promotions/promotions.js";
 
 const PAGE_ROW_COUNT = 2500;
-const NIL_UUID = "00000000-0000-0000-0000-000000000000";
+// Part of the epoch: a cursor of another version starts a full download.
+const CURSOR_VERSION = 2;
 
-// No table here carries a cost, so a till's cache never holds one.
+// No table here carries a cost, so a till's cache never holds one. Rows sent in name order are
+// stored in that order, which lets a till list the first of them without reading the rest.
 const listCachedTables = (user, branchId) =>
     [
         {
@@ -14,36 +20,42 @@ const listCachedTables = (user, branchId) =>
             permission: "products.view",
             columns: sql`id, sku, barcode, name, category, unit, price, tax_rate, search_text, archived, deleted`,
             source: sql`products where org_id = ${user.orgId}`,
+            orderBy: ["name", "id"],
         },
         {
             name: "stock",
             permission: "products.view",
             columns: sql`product_id as id, quantity, reserved, min_quantity`,
             source: sql`stock where branch_id = ${branchId}`,
+            orderBy: ["id"],
         },
         {
             name: "promotions",
             permission: "sales.create",
             columns: PROMOTION_COLUMNS,
             source: sql`promotions where org_id = ${user.orgId}`,
+            orderBy: ["id"],
         },
         {
             name: "customers",
             permission: "customers.serve",
             columns: sql`id, name, phone, tax_id, credit_limit, balance, search_text, archived, deleted`,
             source: sql`customers where org_id = ${user.orgId}`,
+            orderBy: ["name", "id"],
         },
     ].filter(({ permission }) => hasPermission(user, permission));
 
 /**
  * Selects rows written by transactions that the previous pass's snapshot could not see, so a
  * late commit is never skipped. The upper bound excludes ids restored from another cluster.
+ * OFFSET 0 makes the query read the change index instead of walking the table in order.
  */
 const buildChangeFilter = ({ previousSnapshot, passSnapshot }) =>
     previousSnapshot
         ? sql`and change_xid >= pg_snapshot_xmin(${previousSnapshot})
             and change_xid < pg_snapshot_xmax(${passSnapshot})
-            and not pg_visible_in_snapshot(change_xid, ${previousSnapshot})`
+            and not pg_visible_in_snapshot(change_xid, ${previousSnapshot})
+            offset 0`
         : empty;
 
 /**
@@ -54,16 +66,21 @@ const readPosition = async (db, { cursor, branchId }, tables) => {
     const { databaseEpoch, currentSnapshot } = await db.queryRow(sql`
         select concat('products'::regclass::oid, '/', extract(epoch from pg_postmaster_start_time())) as database_epoch,
             pg_current_snapshot()::text as current_snapshot`);
-    const epoch = `${databaseEpoch}/${branchId}/${tables.length}`;
-    const [cursorEpoch, previousSnapshot, passSnapshot, tableIndex, lastId] =
-        cursor ? decodeCursor(cursor, 5) : [];
-    return cursorEpoch === epoch
+    const epoch = `${CURSOR_VERSION}/${databaseEpoch}/${branchId}/${tables.length}`;
+    const [
+        cursorEpoch,
+        previousSnapshot,
+        passSnapshot,
+        tableIndex,
+        tableCursor,
+    ] = cursor ? decodeCursor(cursor, 5) : [];
+    return cursorEpoch === epoch && [...tables.keys()].includes(tableIndex)
         ? {
               epoch,
               previousSnapshot,
               passSnapshot: passSnapshot ?? currentSnapshot,
               tableIndex,
-              lastId,
+              tableCursor,
               reset: false,
           }
         : {
@@ -71,7 +88,7 @@ const readPosition = async (db, { cursor, branchId }, tables) => {
               previousSnapshot: null,
               passSnapshot: currentSnapshot,
               tableIndex: 0,
-              lastId: NIL_UUID,
+              tableCursor: null,
               reset: true,
           };
 };
@@ -101,34 +118,22 @@ export const listCatalogueChanges = async (db, user, query) => {
     };
 
     let remainingCount = PAGE_ROW_COUNT;
-    let lastId = position.lastId;
-    for (const table of tables.slice(position.tableIndex)) {
-        // OFFSET 0 makes an incremental pass read the change index instead of walking the ids.
-        const rows = await db.queryRows(sql`
-            select * from (
-                select ${table.columns} from ${table.source} ${buildChangeFilter(position)}
-                ${previousSnapshot ? sql`offset 0` : empty}
-            ) as record
-            where id > ${lastId}
-            order by id
-            limit ${remainingCount}`);
-        page.tables[table.name] = rows;
-        remainingCount -= rows.length;
-        if (remainingCount === 0) {
-            const cursor = encodeCursor([
-                epoch,
-                previousSnapshot,
-                passSnapshot,
-                tables.indexOf(table),
-                rows.at(-1).id,
-            ]);
-            return { ...page, cursor, hasMore: true };
-        }
-        lastId = NIL_UUID;
+    let { tableIndex, tableCursor } = position;
+    while (tableIndex < tables.length && remainingCount > 0) {
+        const { name, columns, source, orderBy } = tables[tableIndex];
+        const { items, next } = await queryPage(db, {
+            query: sql`select ${columns} from ${source} ${buildChangeFilter(position)}`,
+            orderBy,
+            page: { cursor: tableCursor, limit: remainingCount },
+        });
+        page.tables[name] = items;
+        remainingCount -= items.length;
+        tableCursor = next;
+        tableIndex += next ? 0 : 1;
     }
-    return {
-        ...page,
-        cursor: encodeCursor([epoch, passSnapshot, null, 0, NIL_UUID]),
-        hasMore: false,
-    };
+    const hasMore = tableIndex < tables.length;
+    const nextPosition = hasMore
+        ? [epoch, previousSnapshot, passSnapshot, tableIndex, tableCursor]
+        : [epoch, passSnapshot, null, 0, null];
+    return { ...page, cursor: encodeCursor(nextPosition), hasMore };
 };

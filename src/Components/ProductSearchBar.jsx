@@ -6,8 +6,6 @@ import IconButton from "./IconButton.jsx";
 import Notice from "./Notice.jsx";
 import SearchField from "./SearchField.jsx";
 
-const INDEX_DELAY_MS = 500;
-
 /**
  * Search, camera and keyboard-wedge scanning over the local catalogue. `search` comes from
  * useProductSearch. With a `focusKey`, the field takes the focus back each time the key changes,
@@ -42,15 +40,6 @@ const ProductSearchBar = ({
         }
     };
 
-    // The first lookup builds the index of codes; doing it now keeps that out of the first scan.
-    useEffect(() => {
-        const timer = setTimeout(
-            () => catalogue.findProductByCode(""),
-            INDEX_DELAY_MS,
-        );
-        return () => clearTimeout(timer);
-    }, [catalogue]);
-
     const reportResult = (product, code) => {
         search.clearText();
         setUnknownCode(product ? null : code);
@@ -80,7 +69,8 @@ const ProductSearchBar = ({
             catalogue.findProductByCode(code);
         if (
             product ||
-            (code && catalogue.searchProducts({ text: code }).length === 0)
+            (code &&
+                catalogue.searchProducts({ text: code, limit: 1 }).length === 0)
         ) {
             lastSubmittedText.current = text;
             reportResult(product, code);

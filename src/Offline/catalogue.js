@@ -1,12 +1,14 @@
 import { createStore } from "zustand/vanilla";
 import { isLowStock } from "../../rules/stock.js";
-import { createCatalogueView } from "./catalogueView.js";
-import { createChunkedTable } from "./chunkedTable.js";
+import {
+    createEmptyTables,
+    loadCatalogue,
+    saveCatalogue,
+} from "./catalogueStorage.js";
+import { createCatalogueView, INDEX_BUILDERS } from "./catalogueView.js";
+import { CHUNK_ROW_COUNT } from "./chunkedTable.js";
 import { coalesceCalls, createSerialExecutor } from "./concurrency.js";
 
-const KEY_PREFIX = "catalogue/";
-const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
-const TABLE_NAMES = ["products", "stock", "promotions", "customers"];
 const EMPTY_MANIFEST = {
     scopeKey: null,
     cursor: null,
@@ -16,15 +18,7 @@ const EMPTY_MANIFEST = {
     totalCount: null,
 };
 
-const getTablePrefix = tableName => `${KEY_PREFIX}${tableName}/`;
-
-const createTables = (chunksByTable = []) =>
-    Object.fromEntries(
-        TABLE_NAMES.map((name, index) => [
-            name,
-            createChunkedTable(getTablePrefix(name), chunksByTable[index]),
-        ]),
-    );
+const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve));
 
 /**
  * Applies a page of changes and returns the new manifest. Rows carry the generation of their
@@ -68,64 +62,81 @@ const applyPage = ({ tables, manifest }, page) => {
 export const createCatalogue = ({ storage, api }) => {
     const createCache = (scopeKey, branchId) => ({
         branchId,
-        tables: createTables(),
+        tables: createEmptyTables(),
         manifest: { ...EMPTY_MANIFEST, scopeKey },
     });
     let activeCache = createCache(null, null);
 
     const buildState = () => ({
         ...activeCache.manifest,
+        isIndexed: Boolean(activeCache.isIndexed),
         view: createCatalogueView(activeCache.tables),
         error: null,
     });
     const store = createStore(buildState);
     const runSerially = createSerialExecutor();
 
-    const loadCache = async cache => {
-        const storedManifest = await storage.readValue(MANIFEST_KEY);
-        if (storedManifest?.scopeKey === cache.manifest.scopeKey) {
-            cache.tables = createTables(
-                await Promise.all(
-                    TABLE_NAMES.map(name =>
-                        storage.readByPrefix(getTablePrefix(name)),
-                    ),
-                ),
-            );
-            cache.manifest = storedManifest;
-        } else {
-            await storage.removeValue(MANIFEST_KEY);
-            await storage.removeByPrefix(KEY_PREFIX);
+    // Queries parse and index on demand. Doing it ahead, a chunk at a time, keeps that out of a scan.
+    const indexCache = async cache => {
+        for (const [name, table] of Object.entries(cache.tables)) {
+            const indexBuilders = INDEX_BUILDERS[name] ?? [];
+            for (const chunk of table.chunks) {
+                const isIndexed =
+                    chunk.isParsed() && indexBuilders.every(chunk.hasDerived);
+                if (!isIndexed && cache === activeCache) {
+                    indexBuilders.forEach(chunk.getDerived);
+                    if (chunk.getRows().length === CHUNK_ROW_COUNT) {
+                        await yieldToEventLoop();
+                    }
+                }
+            }
         }
-        cache.isLoaded = true;
+    };
+
+    const loadCache = async cache => {
+        Object.assign(
+            cache,
+            await loadCatalogue(storage, cache.manifest.scopeKey),
+        );
+        store.setState(buildState());
+        await indexCache(cache);
+        cache.isIndexed = true;
         store.setState(buildState());
     };
 
-    // The chunks and the cursor are written atomically; after a failure they stay dirty.
-    const saveCache = async ({ tables, manifest }) => {
-        const chunks = Object.values(tables).flatMap(table =>
-            table.listDirtyChunks(),
-        );
-        await storage.writeValues({
-            ...Object.fromEntries(chunks),
-            [MANIFEST_KEY]: manifest,
-        });
-        Object.values(tables).forEach(table => table.markSaved());
+    const downloadChanges = async cache => {
+        const requestPage = cursor =>
+            api.getCatalogueChanges({ branchId: cache.branchId, cursor });
+        const storePage = async page => {
+            if (page.hasMore) {
+                // Lets the next request go out, so that the server works on it meanwhile.
+                await yieldToEventLoop();
+            }
+            cache.manifest = applyPage(cache, page);
+            store.setState(buildState());
+            await saveCatalogue(storage, cache);
+        };
+
+        let nextPage = requestPage(cache.manifest.cursor);
+        while (nextPage) {
+            const page = await nextPage;
+            nextPage =
+                page.hasMore && cache === activeCache
+                    ? requestPage(page.cursor)
+                    : null;
+            // Its failure is raised by the await above, unless storing this page fails first.
+            nextPage?.catch(() => {});
+            await storePage(page);
+        }
     };
 
     const updateCache = async cache => {
-        if (!cache.isLoaded) {
+        if (!cache.isIndexed) {
             await loadCache(cache);
         }
-        let hasMore = Boolean(cache.branchId);
-        while (hasMore && cache === activeCache) {
-            const page = await api.getCatalogueChanges({
-                branchId: cache.branchId,
-                cursor: cache.manifest.cursor,
-            });
-            cache.manifest = applyPage(cache, page);
-            store.setState(buildState());
-            await saveCache(cache);
-            hasMore = page.hasMore;
+        if (cache.branchId && cache === activeCache) {
+            await downloadChanges(cache);
+            indexCache(cache);
         }
     };
 

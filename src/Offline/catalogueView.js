@@ -1,6 +1,7 @@
 import { toQuantity } from "../../rules/money.js";
 import { normalizeBarcode, normalizeSku } from "../../rules/products.js";
-import { buildSearchIndex } from "./searchIndex.js";
+import { foldSearchText } from "../../rules/text.js";
+import { buildSearchIndex, searchTable } from "./searchIndex.js";
 
 const ZERO = toQuantity(0);
 const NO_STOCK = {
@@ -24,20 +25,43 @@ const indexByCode = products => {
 
 const filterActive = rows => rows.filter(row => !row.archived);
 
-const collectCategories = products =>
-    [...new Set(filterActive(products).map(product => product.category))]
-        .filter(Boolean)
-        .sort();
+const collectCategories = chunks =>
+    [...new Set(chunks.flatMap(chunk => chunk.getSummary().categories))].sort();
 
-const searchTable = (
+/** The indexes that the view derives from each chunk of a table. */
+export const INDEX_BUILDERS = {
+    products: [indexByCode, buildSearchIndex],
+    customers: [buildSearchIndex],
+};
+
+const searchRecords = (
     table,
     { text = "", archived = false, limit },
     matchesFilter = () => true,
 ) =>
-    table.getDerived(buildSearchIndex)(text, {
+    searchTable(table, {
+        text,
         limit,
         isIncluded: row => row.archived === archived && matchesFilter(row),
     });
+
+const findProductByCode = (products, code) => {
+    // A product's searchText holds its SKU and both forms of its barcode.
+    const foldedCode = foldSearchText(code);
+    const indexes = products.chunks
+        .filter(chunk => chunk.mayContain(foldedCode))
+        .map(chunk => chunk.getDerived(indexByCode));
+    const findProduct = (indexName, key) =>
+        indexes.map(index => index[indexName].get(key)).find(Boolean);
+    return (
+        findProduct("byBarcode", normalizeBarcode(code)) ??
+        findProduct("bySku", normalizeSku(code)) ??
+        null
+    );
+};
+
+const sumOverChunks = (table, countRows) =>
+    table.chunks.reduce((sum, chunk) => sum + countRows(chunk), 0);
 
 /** Read-only queries over the cached tables. None of them waits for the network. */
 export const createCatalogueView = (
@@ -54,14 +78,19 @@ export const createCatalogueView = (
         replaceStock: getOtherStock =>
             createCatalogueView(tables, getOtherStock),
         listCategories: () => products.getDerived(collectCategories),
-        listPromotions: () => promotions.getDerived(Array.from),
-        countProducts: () => products.getDerived(filterActive).length,
+        listPromotions: promotions.listRows,
+        countProducts: () =>
+            sumOverChunks(products, chunk => chunk.getSummary().activeCount),
         countLowProducts: () =>
-            products.getDerived(filterActive).filter(isProductLow).length,
-        searchCustomers: filter => searchTable(customers, filter),
+            sumOverChunks(
+                products,
+                chunk =>
+                    chunk.getDerived(filterActive).filter(isProductLow).length,
+            ),
+        searchCustomers: filter => searchRecords(customers, filter),
 
         searchProducts: ({ category, lowOnly, ...filter }) =>
-            searchTable(
+            searchRecords(
                 products,
                 filter,
                 product =>
@@ -69,13 +98,6 @@ export const createCatalogueView = (
                     (!lowOnly || isProductLow(product)),
             ),
 
-        findProductByCode: code => {
-            const { byBarcode, bySku } = products.getDerived(indexByCode);
-            return (
-                byBarcode.get(normalizeBarcode(code)) ??
-                bySku.get(normalizeSku(code)) ??
-                null
-            );
-        },
+        findProductByCode: code => findProductByCode(products, code),
     };
 };

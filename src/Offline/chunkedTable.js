@@ -1,63 +1,97 @@
+import { createChunk } from "./chunk.js";
+import { createDerivedValues } from "./derivedValues.js";
+
 // Keeps each stored value far below the 2 MB that Android can read back.
-const CHUNK_ROW_COUNT = 500;
-const CHUNK_INDEX_DIGITS = 5;
+export const CHUNK_ROW_COUNT = 500;
 
-/** An in-memory table of rows with an `id`, stored in chunks so that a change rewrites only its own. */
-export const createChunkedTable = (keyPrefix, storedChunks = []) => {
-    // A removed row leaves null behind, so every other row keeps its chunk.
-    const rows = storedChunks.flat();
-    const indexById = new Map();
-    rows.forEach((row, index) => row && indexById.set(row.id, index));
+/**
+ * A table of rows with an `id`, in chunks. A change rewrites and reindexes only its own chunk,
+ * and a query parses only those of `storedChunks` (`{text, summary}`) that can hold its answer.
+ */
+export const createChunkedTable = (storedChunks = []) => {
+    const chunks = [];
+    const positionsById = new Map();
     const dirtyChunkIndexes = new Set();
-    const derivedValues = new Map();
+    const derivedValues = createDerivedValues(() => chunks);
 
-    const setRow = (index, row) => {
-        rows[index] = row;
-        dirtyChunkIndexes.add(Math.floor(index / CHUNK_ROW_COUNT));
+    const addChunk = storedChunk => {
+        const startPosition = chunks.length * CHUNK_ROW_COUNT;
+        const registerRows = rows =>
+            rows.forEach(
+                (row, index) =>
+                    row && positionsById.set(row.id, startPosition + index),
+            );
+        chunks.push(createChunk(storedChunk, registerRows));
+    };
+    storedChunks.forEach(addChunk);
+    let unparsedChunks = [...chunks];
+
+    const findPosition = id => {
+        if (unparsedChunks.length > 0 && !positionsById.has(id)) {
+            unparsedChunks = unparsedChunks.filter(chunk => !chunk.isParsed());
+            unparsedChunks
+                .filter(chunk => {
+                    const { minId, maxId } = chunk.getSummary();
+                    return minId <= id && id <= maxId && chunk.mayContain(id);
+                })
+                .forEach(chunk => chunk.getRows());
+        }
+        return positionsById.get(id);
     };
 
+    const allocatePosition = () => {
+        if (
+            chunks.length === 0 ||
+            chunks.at(-1).getRows().length === CHUNK_ROW_COUNT
+        ) {
+            addChunk({});
+        }
+        return (
+            (chunks.length - 1) * CHUNK_ROW_COUNT +
+            chunks.at(-1).getRows().length
+        );
+    };
+
+    const getChunkIndex = position => Math.floor(position / CHUNK_ROW_COUNT);
+
+    const setRow = (position, row) => {
+        chunks[getChunkIndex(position)].setRow(position % CHUNK_ROW_COUNT, row);
+        dirtyChunkIndexes.add(getChunkIndex(position));
+        derivedValues.clearValues();
+    };
+
+    const listRows = () =>
+        chunks.flatMap(chunk => chunk.getRows()).filter(Boolean);
+
     return {
-        getRow: id => rows[indexById.get(id)] ?? null,
+        chunks,
+        listRows,
+        /** Returns `deriveValue(chunks)`, cached until a row changes. */
+        getDerived: derivedValues.getValue,
 
-        upsertRows: changedRows => {
-            for (const row of changedRows) {
-                const index = indexById.get(row.id) ?? rows.length;
-                indexById.set(row.id, index);
-                setRow(index, row);
-            }
-            if (changedRows.length > 0) {
-                derivedValues.clear();
+        getRow: id => {
+            const position = id ? findPosition(id) : undefined;
+            return position === undefined
+                ? null
+                : chunks[getChunkIndex(position)].getRows()[
+                      position % CHUNK_ROW_COUNT
+                  ];
+        },
+
+        upsertRows: rows => {
+            for (const row of rows) {
+                const position = findPosition(row.id) ?? allocatePosition();
+                positionsById.set(row.id, position);
+                setRow(position, row);
             }
         },
 
-        removeRows: shouldRemove => {
-            rows.forEach(
-                (row, index) => row && shouldRemove(row) && setRow(index, null),
-            );
-            derivedValues.clear();
-        },
+        removeRows: shouldRemove =>
+            listRows()
+                .filter(shouldRemove)
+                .forEach(({ id }) => setRow(positionsById.get(id), null)),
 
-        /** Returns `deriveValue(rows)`, cached until the table changes. */
-        getDerived: deriveValue => {
-            if (!derivedValues.has(deriveValue)) {
-                derivedValues.set(
-                    deriveValue,
-                    deriveValue(rows.filter(row => row && !row.deleted)),
-                );
-            }
-            return derivedValues.get(deriveValue);
-        },
-
-        listDirtyChunks: () =>
-            [...dirtyChunkIndexes].map(chunkIndex => [
-                keyPrefix +
-                    String(chunkIndex).padStart(CHUNK_INDEX_DIGITS, "0"),
-                rows.slice(
-                    chunkIndex * CHUNK_ROW_COUNT,
-                    (chunkIndex + 1) * CHUNK_ROW_COUNT,
-                ),
-            ]),
-
+        listDirtyChunkIndexes: () => [...dirtyChunkIndexes],
         markSaved: () => dirtyChunkIndexes.clear(),
     };
 };

@@ -15,22 +15,27 @@ export const createJsonStorage = asyncStorage => {
             .filter(key => key.startsWith(prefix))
             .sort();
 
+    /** Returns the unparsed values in key order. */
+    const readTextsByPrefix = prefix =>
+        runSerially(async () => {
+            const texts = [];
+            for (const keys of splitKeys(await listKeys(prefix))) {
+                const textsByKey = await asyncStorage.getMany(keys);
+                texts.push(...keys.map(key => textsByKey[key]));
+            }
+            return texts;
+        });
+
     return {
         readValue: key =>
             runSerially(async () =>
                 JSON.parse(await asyncStorage.getItem(key)),
             ),
 
-        /** Returns the values in key order. */
-        readByPrefix: prefix =>
-            runSerially(async () => {
-                const values = [];
-                for (const keys of splitKeys(await listKeys(prefix))) {
-                    const texts = await asyncStorage.getMany(keys);
-                    values.push(...keys.map(key => JSON.parse(texts[key])));
-                }
-                return values;
-            }),
+        readTextsByPrefix,
+
+        readByPrefix: async prefix =>
+            (await readTextsByPrefix(prefix)).map(text => JSON.parse(text)),
 
         /** Writes all of `valuesByKey` or none. */
         writeValues: valuesByKey => {

@@ -1,12 +1,12 @@
 import { splitSearchTerms } from "../../rules/text.js";
 
 // searchText starts with the lower-cased name, and compares far faster than a collator.
-const sortByName = rows =>
+export const sortByName = rows =>
     rows.sort((left, right) => (left.searchText < right.searchText ? -1 : 1));
 
 /**
- * Returns `searchRows(text, {limit, isIncluded})`, which lists in name order the rows that hold
- * every word of `text`. One scan of all the texts joined is several times faster than one per row.
+ * Returns `searchRows(terms, {limit, isIncluded})`, which lists in name order the rows that hold
+ * all `terms`, given longest first. One scan of the joined texts is several times faster than one per row.
  */
 export const buildSearchIndex = unsortedRows => {
     const rows = sortByName(unsortedRows);
@@ -16,10 +16,7 @@ export const buildSearchIndex = unsortedRows => {
         startOffsets.push(startOffsets[index] + row.searchText.length + 1),
     );
 
-    return (text, { limit = Infinity, isIncluded }) => {
-        const [longestTerm = "", ...otherTerms] = splitSearchTerms(text).sort(
-            (left, right) => right.length - left.length,
-        );
+    return ([longestTerm = "", ...otherTerms], { limit, isIncluded }) => {
         const matches = [];
         for (
             let index = 0;
@@ -49,4 +46,37 @@ export const buildSearchIndex = unsortedRows => {
         }
         return matches;
     };
+};
+
+const getMinSearchText = chunk => chunk.getSummary().minSearchText;
+
+/** Lists in name order the first `limit` rows of `table` that hold every word of `text` and pass `isIncluded`. */
+export const searchTable = (table, { text, limit = Infinity, isIncluded }) => {
+    const terms = splitSearchTerms(text).sort(
+        (left, right) => right.length - left.length,
+    );
+    const chunks = [...table.chunks].sort((left, right) =>
+        getMinSearchText(left) < getMinSearchText(right) ? -1 : 1,
+    );
+    let matches = [];
+    for (const chunk of chunks) {
+        if (
+            matches.length === limit &&
+            matches.at(-1).searchText <= getMinSearchText(chunk)
+        ) {
+            break;
+        }
+        if (terms.every(chunk.mayContain)) {
+            matches.push(
+                ...chunk.getDerived(buildSearchIndex)(terms, {
+                    limit,
+                    isIncluded,
+                }),
+            );
+        }
+        if (matches.length >= limit) {
+            matches = sortByName(matches).slice(0, limit);
+        }
+    }
+    return sortByName(matches);
 };

@@ -49,14 +49,14 @@ test("rows are stored 500 to a key", async context => {
     assert.deepEqual(rowCounts, [500, 500, 500, 500, 500, 100]);
 });
 
-test("a change rewrites only its own chunk and the cursor", async context => {
+test("a change rewrites only its own chunk, its summary and the cursor", async context => {
     const { shop, products, till } = await setUpLargeCatalogue(context);
     await shop.admin.patch(`/products/${products[0].id}`, { price: "2.00" });
     const setKey = context.mock.method(till.disk, "set");
 
     await till.catalogue.syncChanges();
 
-    assert.equal(setKey.mock.callCount(), 2);
+    assert.equal(setKey.mock.callCount(), 3);
 });
 
 test("the catalogue loads from disk with no connection", async context => {

@@ -26,7 +26,7 @@ const customer = {
     creditLimit: "100.00",
 };
 const cashier = { role: "cashier" };
-const buildTable = rows => createChunkedTable("", [rows]);
+const buildTable = rows => createChunkedTable([{ text: JSON.stringify(rows) }]);
 const view = createCatalogueView({
     products: buildTable([product]),
     customers: buildTable([customer]),

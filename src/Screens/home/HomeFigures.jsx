@@ -16,11 +16,12 @@ const formatKnown = (value, formatValue) =>
 const HomeFigures = ({ dashboard }) => {
     const navigation = useNavigation();
     const { hasPermission, formatMoney, openShift } = useSession();
-    const { isComplete } = useCatalogueState();
+    const { isComplete, isIndexed } = useCatalogueState();
     const view = useCatalogue();
+    // The count reads every product, so before indexing ends it would hold up the way to the till.
     const lowCount = useMemo(
-        () => (isComplete ? view.countLowProducts() : undefined),
-        [isComplete, view],
+        () => (isComplete && isIndexed ? view.countLowProducts() : undefined),
+        [isComplete, isIndexed, view],
     );
     const isSeller = hasPermission("sales.create");
 

@@ -1,12 +1,12 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useRuntime } from "../Config/runtimeContext.js";
-import { corners, palette } from "../Config/theme.js";
+import { corners } from "../Config/theme.js";
 import { recordCameraRefusal, useCameraStore } from "../stores/cameraStore.js";
 import { showErrorToast } from "../stores/toastStore.js";
 import IconButton from "./IconButton.jsx";
 import Row from "./Row.jsx";
+import Viewfinder from "./Viewfinder.jsx";
 
 /**
  * Puts a camera button beside `children` and the viewfinder below them. It is not a modal, so
@@ -15,7 +15,7 @@ import Row from "./Row.jsx";
 const CameraScanner = ({ isPaused, onScan, children }) => {
     const { scanner } = useRuntime();
     const isRefused = useCameraStore(camera => camera.isRefused);
-    const isActive = useIsFocused() && !isPaused;
+
     const [phase, setPhase] = useState("closed");
 
     // iOS can hang if an active camera is unmounted, so it renders inactive first.
@@ -61,13 +61,11 @@ const CameraScanner = ({ isPaused, onScan, children }) => {
                 )}
             </Row>
             {phase !== "closed" && (
-                <View style={styles.viewfinder}>
-                    <scanner.Viewfinder
-                        isActive={isOpen && isActive}
-                        onScan={onScan}
-                        onError={handleError}
-                    />
-                </View>
+                <Viewfinder
+                    isActive={isOpen && !isPaused}
+                    onScan={onScan}
+                    onError={handleError}
+                />
             )}
         </>
     );
@@ -75,12 +73,6 @@ const CameraScanner = ({ isPaused, onScan, children }) => {
 
 const styles = StyleSheet.create({
     button: { width: 50, height: 50, borderRadius: corners.card },
-    viewfinder: {
-        height: 150,
-        overflow: "hidden",
-        borderRadius: corners.card,
-        backgroundColor: palette.ink,
-    },
 });
 
 export default CameraScanner;

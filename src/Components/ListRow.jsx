@@ -6,6 +6,13 @@ import IconDisc from "./IconDisc.jsx";
 import Row from "./Row.jsx";
 import Text from "./Text.jsx";
 
+const renderDetails = details =>
+    Boolean(details) && (
+        <Text variant="caption" tone="muted" style={styles.detailsText}>
+            {details}
+        </Text>
+    );
+
 /** One record in a list: a title over its details and badge, with a value or `children` at the right. */
 const ListRow = ({
     title,
@@ -23,18 +30,14 @@ const ListRow = ({
         {icon && <IconDisc icon={icon} tone={iconTone} />}
         <View style={styles.main}>
             <Text variant="label">{title}</Text>
-            <Row wrap style={styles.details}>
-                {Boolean(details) && (
-                    <Text
-                        variant="caption"
-                        tone="muted"
-                        style={styles.detailsText}
-                    >
-                        {details}
-                    </Text>
-                )}
-                {badge && <Badge {...badge} />}
-            </Row>
+            {badge ? (
+                <Row wrap style={styles.details}>
+                    {renderDetails(details)}
+                    <Badge {...badge} />
+                </Row>
+            ) : (
+                renderDetails(details)
+            )}
         </View>
         {Boolean(value) && (
             <View style={styles.value}>

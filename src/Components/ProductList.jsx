@@ -7,8 +7,8 @@ import StateMessage from "./StateMessage.jsx";
 
 // FlashList lays out every item it is given, so results are handed over as the user scrolls.
 const INITIAL_ROW_COUNT = 40;
-// Each keystroke renders every drawn row again.
-const DRAW_DISTANCE = 80;
+// Each keystroke renders every drawn row again, so none is drawn ahead until the user scrolls.
+const SCROLLING_DRAW_DISTANCE = 250;
 const NO_MATCH = {
     icon: "search",
     title: "No products found",
@@ -31,6 +31,7 @@ const ProductList = ({
     const catalogue = useCatalogue();
     const listRef = useRef(null);
     const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+    const [isScrolled, setIsScrolled] = useState(false);
     const { searchProducts } = catalogue;
     const products = useMemo(
         () =>
@@ -54,7 +55,10 @@ const ProductList = ({
                 ref={listRef}
                 records={products}
                 getKey={getRowIndex}
-                drawDistance={DRAW_DISTANCE}
+                drawDistance={isScrolled ? SCROLLING_DRAW_DISTANCE : 0}
+                onScroll={({ nativeEvent }) =>
+                    setIsScrolled(nativeEvent.contentOffset.y > 0)
+                }
                 header={header}
                 emptyState={
                     <StateMessage {...(text || !empty ? NO_MATCH : empty)} />

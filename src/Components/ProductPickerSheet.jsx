@@ -27,7 +27,7 @@ const ProductPickerSheet = ({ onSelect, onClose }) => {
         >
             <Toolbar>
                 <ProductSearchBar
-                    search={search}
+                    field={search.field}
                     focusKey="picker"
                     isPaused={isClosing}
                     onProduct={selectProduct}

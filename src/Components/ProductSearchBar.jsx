@@ -1,36 +1,41 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
-import { useCatalogue } from "../Hooks/useCatalogue.js";
+import { useNavigation } from "@react-navigation/native";
+import { memo, useEffect, useRef, useState } from "react";
+import { useRuntime } from "../Config/runtimeContext.js";
 import CameraScanner from "./CameraScanner.jsx";
 import IconButton from "./IconButton.jsx";
 import Notice from "./Notice.jsx";
 import SearchField from "./SearchField.jsx";
 
 /**
- * Search, camera and keyboard-wedge scanning over the local catalogue. `search` comes from
+ * Search, camera and keyboard-wedge scanning over the local catalogue. `field` comes from
  * useProductSearch. With a `focusKey`, the field takes the focus back each time the key changes,
  * without raising the keyboard, so that a wedge scanner always has somewhere to type.
  */
 const ProductSearchBar = ({
-    search,
+    field,
     label = "Search or scan",
     focusKey,
     isPaused,
     onProduct,
 }) => {
-    const catalogue = useCatalogue();
-    const isActive = useIsFocused() && !isPaused;
+    const navigation = useNavigation();
+    const { catalogue } = useRuntime();
+    const getView = () => catalogue.store.getState().view;
     const [isTyping, setIsTyping] = useState(false);
     const [blurCount, setBlurCount] = useState(0);
     const [unknownCode, setUnknownCode] = useState(null);
     const lastSubmittedText = useRef("");
-    const { inputRef } = search;
+    const { inputRef, focusInput } = field;
 
     useEffect(() => {
-        if (focusKey && isActive) {
-            inputRef.current?.focus();
-        }
-    }, [focusKey, isActive, blurCount, inputRef]);
+        const takeFocus = () => {
+            if (focusKey && !isPaused && navigation.isFocused()) {
+                focusInput();
+            }
+        };
+        takeFocus();
+        return navigation.addListener("focus", takeFocus);
+    }, [focusKey, isPaused, blurCount, navigation, focusInput]);
 
     // A tap on blank space dismisses the keyboard; the field stays ready unless another control took the focus.
     const handleBlur = ({ relatedTarget }) => {
@@ -41,7 +46,7 @@ const ProductSearchBar = ({
     };
 
     const reportResult = (product, code) => {
-        search.clearText();
+        field.clearText();
         setUnknownCode(product ? null : code);
         if (product) {
             onProduct(product);
@@ -53,7 +58,7 @@ const ProductSearchBar = ({
             lastSubmittedText.current = "";
         }
         setUnknownCode(null);
-        search.setText(text);
+        field.setText(text);
     };
 
     // Clearing the native field is asynchronous, so a quick second scan can follow the first's text.
@@ -65,12 +70,12 @@ const ProductSearchBar = ({
             isJoined ? text.slice(lastSubmittedText.current.length) : text
         ).trim();
         const product =
-            catalogue.findProductByCode(text.trim()) ??
-            catalogue.findProductByCode(code);
+            getView().findProductByCode(text.trim()) ??
+            getView().findProductByCode(code);
         if (
             product ||
             (code &&
-                catalogue.searchProducts({ text: code, limit: 1 }).length === 0)
+                getView().searchProducts({ text: code, limit: 1 }).length === 0)
         ) {
             lastSubmittedText.current = text;
             reportResult(product, code);
@@ -82,7 +87,7 @@ const ProductSearchBar = ({
             <CameraScanner
                 isPaused={isPaused}
                 onScan={code =>
-                    reportResult(catalogue.findProductByCode(code), code)
+                    reportResult(getView().findProductByCode(code), code)
                 }
             >
                 <SearchField
@@ -97,12 +102,12 @@ const ProductSearchBar = ({
                     onChangeText={handleChangeText}
                     onSubmitEditing={handleSubmit}
                     accessory={
-                        search.text !== "" && (
+                        field.hasText && (
                             <IconButton
                                 icon="x"
                                 label="Clear search"
                                 tone="muted"
-                                onPress={search.clearText}
+                                onPress={field.clearText}
                             />
                         )
                     }
@@ -115,4 +120,4 @@ const ProductSearchBar = ({
     );
 };
 
-export default ProductSearchBar;
+export default memo(ProductSearchBar);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text as NativeText } from "react-native";
 import { textStyles, tones } from "../Config/theme.js";
 
@@ -14,8 +15,9 @@ const Text = ({
         style={[
             variantStyles[variant],
             toneStyles[tone],
-            alignmentStyles[align],
-            grow && alignmentStyles.grow,
+            align === "center" && styles.center,
+            align === "right" && styles.right,
+            grow && styles.grow,
             style,
         ]}
     />
@@ -32,10 +34,10 @@ const toneStyles = StyleSheet.create(
     ),
 );
 
-const alignmentStyles = {
+const styles = StyleSheet.create({
     center: { textAlign: "center" },
     right: { textAlign: "right" },
     grow: { flex: 1 },
-};
+});
 
-export default Text;
+export default memo(Text);

@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useSyncExternalStore } from "react";
+import { useStore } from "zustand";
 import { useRuntime } from "../Config/runtimeContext.js";
 import { applyQueuedSales } from "../Offline/checkout.js";
 
@@ -24,3 +25,7 @@ export const useCatalogue = () => {
     const entries = useQueueEntries();
     return useMemo(() => applyQueuedSales(view, entries), [view, entries]);
 };
+
+/** Returns `selectValue(view)`, and renders again only when that changes. Queued sales are not allowed for. */
+export const useCatalogueValue = selectValue =>
+    useStore(useRuntime().catalogue.store, ({ view }) => selectValue(view));

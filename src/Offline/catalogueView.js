@@ -48,8 +48,12 @@ const searchRecords = (
 const findProductByCode = (products, code) => {
     // A product's searchText holds its SKU and both forms of its barcode.
     const foldedCode = foldSearchText(code);
+    const isCandidate = chunk =>
+        chunk.hasDerived(indexByCode) ||
+        (chunk.mayContain(foldedCode) &&
+            chunk.getRows().some(row => row?.searchText.includes(foldedCode)));
     const indexes = products.chunks
-        .filter(chunk => chunk.mayContain(foldedCode))
+        .filter(isCandidate)
         .map(chunk => chunk.getDerived(indexByCode));
     const findProduct = (indexName, key) =>
         indexes.map(index => index[indexName].get(key)).find(Boolean);

@@ -69,7 +69,11 @@ export const createQueueEntries = storage => {
         },
 
         removeEntry: entry => {
-            store.setState({ entries: listOtherEntries(entry) });
+            const otherEntries = listOtherEntries(entry);
+            // A sale answered at once was never published, and the screens need not render for it.
+            if (otherEntries.length < listEntries().length) {
+                store.setState({ entries: otherEntries });
+            }
             undeletedKeys.add(getKey(entry));
             return deleteRemovedEntries();
         },

@@ -110,7 +110,7 @@ export const createSaleQueue = ({ storage, api, getSession, isOnline }) => {
                 { ...entry.sale, createdAt: undefined },
                 requestOptions,
             );
-            await removeAnsweredEntry(entry);
+            removeAnsweredEntry(entry);
             return storedSale;
         } catch (error) {
             if (isRefusal(error) && (await saveRefusal(entry, error))) {

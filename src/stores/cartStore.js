@@ -17,10 +17,13 @@ export const useTill = selectValue => {
     );
 };
 
+export const getTill = () =>
+    useCartStore.getState().tills[getScopeKey(getSession())] ?? EMPTY_TILL;
+
 const updateTill = buildChanges =>
     useCartStore.setState(({ tills }) => {
         const scopeKey = getScopeKey(getSession());
-        const till = tills[scopeKey] ?? EMPTY_TILL;
+        const till = getTill();
         return {
             tills: { ...tills, [scopeKey]: { ...till, ...buildChanges(till) } },
         };

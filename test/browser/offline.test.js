@@ -158,20 +158,18 @@ test("a sale refused for good shows its reason and can be retried", async () => 
     await device.setOffline(true);
     await addProductA(device);
     await payExactCash(device);
-    await device.page.route(
-        "**/api/sales",
-        route =>
-            route.fulfill({
-                status: 409,
-                json: {
-                    code: "refused",
-                    message: "That shift belongs to another branch.",
-                },
-            }),
-        { times: 1 },
+    await device.page.route("**/api/sales", route =>
+        route.fulfill({
+            status: 409,
+            json: {
+                code: "refused",
+                message: "That shift belongs to another branch.",
+            },
+        }),
     );
     await device.setOffline(false);
     await device.tap("1 sale set aside");
+    await device.page.unroute("**/api/sales");
     await device.waitForText("That shift belongs to another branch.");
     await device.tap("Try again");
     await device.waitForText("Everything is sent");

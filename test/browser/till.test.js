@@ -117,6 +117,58 @@ test("a price changed during payment is refused, and the cart stays to be sold a
     assertRecords(await shop.listSales(), [{ total: "110.00" }]);
 });
 
+test("the product list shows the stock left after a sale", async () => {
+    await addProductA(device, 2);
+    await payExactCash(device);
+    await device.waitForRow("Product A", "8");
+});
+
+test("the cart shows what was added from the product list", async () => {
+    await device.tap(/Product A/);
+    await device.tap(/Product A/);
+    await device.choose("Cart");
+    await device.findControl("Quantity of Product A: 2").waitFor();
+});
+
+test("a wedge scanner still works after a tab was chosen", async () => {
+    await device.choose("Cart");
+    await addProductA(device);
+    await device.waitForText("Charge $100.00");
+});
+
+/** Confirms the cart and holds its request. Resolves to the function that lets the request go on. */
+const confirmAndHoldSale = async () => {
+    const heldRoute = new Promise(resolve => {
+        device.page.route("**/api/sales", resolve, { times: 1 });
+    });
+    await addProductA(device);
+    await device.tap("Discount");
+    await device.fill("Percent off", "30");
+    // A sale that needs approval waits for its answer, where any other finishes after 1.5 s.
+    await device.tapEach(
+        "Apply",
+        "Keep it and ask for approval",
+        /^Charge/,
+        "Ask for approval",
+    );
+    const route = await heldRoute;
+    return () => route.continue();
+};
+
+test("Back does nothing while a sale is in flight", async () => {
+    const releaseSale = await confirmAndHoldSale();
+    await device.tap("Back");
+    assert.equal(await device.findText("Total due").count(), 1);
+    await releaseSale();
+});
+
+test("no customer can be chosen while a sale is in flight", async () => {
+    const releaseSale = await confirmAndHoldSale();
+    await device.choose("Account");
+    assert.equal(await device.findControl("New customer").count(), 0);
+    await releaseSale();
+});
+
 test("a movement made elsewhere shows on the till", async () => {
     await shop.addStock(shop.product, 5);
     await device.waitForRow("Product A", "15");

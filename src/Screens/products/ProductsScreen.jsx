@@ -105,7 +105,7 @@ const ProductsScreen = ({ navigation, route }) => {
             toolbar={
                 <>
                     <ProductSearchBar
-                        search={search}
+                        field={search.field}
                         label="Name, SKU or barcode"
                         focusKey={filter}
                         onProduct={openProduct}

@@ -22,7 +22,7 @@ const StockCountScreen = ({ navigation }) => {
     const lines = query.data?.lines ?? [];
     const closeSheet = () => {
         setProduct(null);
-        search.clearText();
+        search.field.clearText();
     };
 
     const renderLines = () => (
@@ -54,7 +54,7 @@ const StockCountScreen = ({ navigation }) => {
             hasList
             toolbar={
                 <ProductSearchBar
-                    search={search}
+                    field={search.field}
                     focusKey="count"
                     isPaused={Boolean(product)}
                     onProduct={setProduct}

@@ -2,18 +2,18 @@ import { memo } from "react";
 import { ScrollView } from "react-native";
 import { Chip, Row } from "../../Components/index.js";
 import { describeDiscount } from "../../Config/labels.js";
-import { useCatalogue } from "../../Hooks/useCatalogue.js";
+import { useCatalogueValue } from "../../Hooks/useCatalogue.js";
 import { useSession } from "../../Hooks/useSession.js";
 import { parkCart, useTill } from "../../stores/cartStore.js";
+import { useDeferredHasLines } from "./useDeferredHasLines.js";
 
 const CartChips = ({ onOpenSheet }) => {
     const { formatMoney } = useSession();
-    const hasLines = useTill(till => till.cart.lines.length > 0);
+    const hasLines = useDeferredHasLines();
     const parkedCount = useTill(till => till.parkedCarts.length);
     const discount = useTill(till => till.cart.discount);
-    const customer = useCatalogue().getCustomer(
-        useTill(till => till.cart.customerId),
-    );
+    const customerId = useTill(till => till.cart.customerId);
+    const customer = useCatalogueValue(view => view.getCustomer(customerId));
     return (
         <ScrollView
             horizontal

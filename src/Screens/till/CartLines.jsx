@@ -1,5 +1,4 @@
 import Big from "big.js";
-import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { toMoney } from "../../../rules/money.js";
 import { StateMessage } from "../../Components/index.js";
@@ -12,20 +11,18 @@ import { useQuote } from "./useQuote.js";
 const CartLines = ({ onOpenSheet }) => {
     const catalogue = useCatalogue();
     const { lines } = useQuote().quote;
-    if (lines.length === 0) {
-        return (
-            <StateMessage
-                icon="shopping-cart"
-                title="The cart is empty"
-                message="Scan a product, or tap one in the list."
-            />
-        );
-    }
     return (
         <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.lines}
         >
+            {lines.length === 0 && (
+                <StateMessage
+                    icon="shopping-cart"
+                    title="The cart is empty"
+                    message="Scan a product, or tap one in the list."
+                />
+            )}
             {lines.map(line => (
                 <CartLineRow
                     key={line.productId}
@@ -46,10 +43,11 @@ const CartLines = ({ onOpenSheet }) => {
 
 const styles = StyleSheet.create({
     lines: {
+        flexGrow: 1,
         paddingHorizontal: space.md,
         paddingVertical: sizes.cardGap,
         gap: space.sm,
     },
 });
 
-export default memo(CartLines);
+export default CartLines;

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { getReceiptCode } from "../../../rules/receiptCode.js";
 import { IconButton, Notice } from "../../Components/index.js";
 import { joinDetails } from "../../Config/labels.js";
@@ -42,4 +43,4 @@ const LastSaleNotice = () => {
     );
 };
 
-export default LastSaleNotice;
+export default memo(LastSaleNotice);

@@ -1,5 +1,4 @@
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { DISCOUNT_CAP_MESSAGE } from "../../../rules/pricing.js";
 import {
     AmountCard,
@@ -9,9 +8,9 @@ import {
     Screen,
     Text,
 } from "../../Components/index.js";
-import { sizes } from "../../Config/theme.js";
 import { useSession } from "../../Hooks/useSession.js";
 import CashFields from "./CashFields.jsx";
+import ConfirmSaleButton from "./ConfirmSaleButton.jsx";
 import CustomerPickerSheet from "./CustomerPickerSheet.jsx";
 import MethodPicker from "./MethodPicker.jsx";
 import SplitFields from "./SplitFields.jsx";
@@ -20,23 +19,28 @@ import { SPLIT, usePayment } from "./usePayment.js";
 const PaymentScreen = ({ navigation }) => {
     const { formatMoney } = useSession();
     const [isPickingCustomer, setIsPickingCustomer] = useState(false);
-    const payment = usePayment({ onFinished: () => navigation.popTo("Till") });
-    const { quote, customer, mode, review, confirmation } = payment;
+    const payment = usePayment({
+        onFinished: () => navigation.isFocused() && navigation.popTo("Till"),
+    });
+    const { quote, customer, mode, review, isSubmitting } = payment;
 
-    // Going back while the sale is in flight would let its cart be edited and sold twice.
-    const { isRunning } = confirmation;
+    // A cart that changed while its sale is in flight could be sold twice, so nothing may leave or edit it.
     useEffect(
         () =>
-            navigation.addListener(
-                "beforeRemove",
-                event => isRunning() && event.preventDefault(),
-            ),
-        [navigation, isRunning],
+            navigation.addListener("beforeRemove", event => {
+                if (isSubmitting() && event.data.action.type !== "POP_TO") {
+                    event.preventDefault();
+                }
+            }),
+        [navigation, isSubmitting],
     );
+    const pickCustomer = () => setIsPickingCustomer(!isSubmitting());
 
     const selectMethod = method => {
         payment.setMode(method);
-        setIsPickingCustomer(method === "account" && !customer);
+        if (method === "account" && !customer) {
+            pickCustomer();
+        }
     };
 
     const footer = (
@@ -51,7 +55,7 @@ const PaymentScreen = ({ navigation }) => {
                 />
             )}
             <Notice tone="warning" message={review.error?.message} />
-            <Notice message={confirmation.error?.message} />
+
             {Number(review.change) > 0 && (
                 <Notice
                     tone="success"
@@ -63,15 +67,7 @@ const PaymentScreen = ({ navigation }) => {
                     }
                 />
             )}
-            <Button
-                label={
-                    review.needsApproval ? "Ask for approval" : "Confirm sale"
-                }
-                icon="check"
-                disabled={Boolean(review.error)}
-                isBusy={confirmation.isPending}
-                onPress={confirmation.run}
-            />
+            <ConfirmSaleButton payment={payment} />
         </>
     );
     return (
@@ -81,42 +77,34 @@ const PaymentScreen = ({ navigation }) => {
                 value={formatMoney(quote.total)}
                 details={customer?.name}
             />
-            <View
-                style={[
-                    styles.controls,
-                    confirmation.isPending && styles.locked,
-                ]}
-            >
-                {mode === SPLIT ? (
-                    <SplitFields payment={payment} />
-                ) : (
-                    <MethodPicker value={mode} onChange={selectMethod} />
-                )}
-                {mode === "cash" && <CashFields payment={payment} />}
-                {(mode === "account" || mode === SPLIT) && (
-                    <ListRow
-                        icon="user"
-                        title={customer?.name ?? "Choose a customer"}
-                        details={
-                            customer
-                                ? `Owes ${formatMoney(customer.balance)} of a ${formatMoney(customer.creditLimit)} limit`
-                                : "Needed to sell on account"
-                        }
-                        onPress={() => setIsPickingCustomer(true)}
-                    />
-                )}
-                <Button
-                    label={
-                        mode === SPLIT
-                            ? "Pay with one method"
-                            : "Split between methods"
+            {mode === SPLIT ? (
+                <SplitFields payment={payment} />
+            ) : (
+                <MethodPicker value={mode} onChange={selectMethod} />
+            )}
+            {mode === "cash" && <CashFields payment={payment} />}
+            {(mode === "account" || mode === SPLIT) && (
+                <ListRow
+                    icon="user"
+                    title={customer?.name ?? "Choose a customer"}
+                    details={
+                        customer
+                            ? `Owes ${formatMoney(customer.balance)} of a ${formatMoney(customer.creditLimit)} limit`
+                            : "Needed to sell on account"
                     }
-                    variant="link"
-                    onPress={() =>
-                        payment.setMode(mode === SPLIT ? "cash" : SPLIT)
-                    }
+                    onPress={pickCustomer}
                 />
-            </View>
+            )}
+            <Button
+                label={
+                    mode === SPLIT
+                        ? "Pay with one method"
+                        : "Split between methods"
+                }
+                variant="link"
+                onPress={() => payment.setMode(mode === SPLIT ? "cash" : SPLIT)}
+            />
+
             {isPickingCustomer && (
                 <CustomerPickerSheet
                     onClose={() => setIsPickingCustomer(false)}
@@ -125,10 +113,5 @@ const PaymentScreen = ({ navigation }) => {
         </Screen>
     );
 };
-
-const styles = StyleSheet.create({
-    controls: { gap: sizes.cardGap },
-    locked: { pointerEvents: "none" },
-});
 
 export default PaymentScreen;

@@ -1,12 +1,11 @@
 import Big from "big.js";
-import { useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { parseDecimalInput } from "../../../rules/decimalInput.js";
 import { RuleError } from "../../../rules/errors.js";
 import { getMaximum, sumDecimals, toMoney } from "../../../rules/money.js";
 import { PAYMENT_METHODS } from "../../../rules/payments.js";
 import { defineMoney } from "../../../rules/schemas/decimalFields.js";
 import { useRuntime } from "../../Config/runtimeContext.js";
-import { useAction } from "../../Hooks/useAction.js";
 import { useSession } from "../../Hooks/useSession.js";
 import {
     applyQueuedSales,
@@ -51,6 +50,8 @@ export const usePayment = ({ onFinished }) => {
         amountTexts: {},
     });
 
+    const submittingRef = useRef(false);
+
     const reviewInput = () => {
         try {
             const tenders = buildTenders({
@@ -68,7 +69,7 @@ export const usePayment = ({ onFinished }) => {
     };
     const review = reviewInput();
 
-    const submitSale = async () => {
+    const sendSale = async () => {
         if (!openShift) {
             throw new RuleError(
                 "shift_closed",
@@ -102,20 +103,26 @@ export const usePayment = ({ onFinished }) => {
                 throw error;
             });
         finishCart(sale);
-        if (!getSession().user) {
+        if (getSession().user) {
+            // In the same tick, so that the till renders once.
+            onFinished();
+        } else {
             showErrorToast(
                 `The sale is complete, with ${formatMoney(sale.change)} change. Sign in again to send it.`,
             );
         }
     };
-    const confirmation = useAction(submitSale, {
-        onSuccess: onFinished,
-        showsErrorInline: true,
-        isReadOnly: true,
-    });
+    const submitSale = () => {
+        submittingRef.current = true;
+        return sendSale().finally(() => {
+            submittingRef.current = false;
+        });
+    };
+    const isSubmitting = useCallback(() => submittingRef.current, []);
+    const changeInput = input => isSubmitting() || setInput(input);
 
     const setAmountText = (method, text) =>
-        setInput({ mode, amountTexts: { ...amountTexts, [method]: text } });
+        changeInput({ mode, amountTexts: { ...amountTexts, [method]: text } });
 
     const fillRemainder = method => {
         const otherAmounts = PAYMENT_METHODS.filter(
@@ -138,9 +145,10 @@ export const usePayment = ({ onFinished }) => {
         mode,
         amountTexts,
         review,
-        confirmation,
+        submitSale,
+        isSubmitting,
         setAmountText,
         fillRemainder,
-        setMode: nextMode => setInput({ mode: nextMode, amountTexts: {} }),
+        setMode: nextMode => changeInput({ mode: nextMode, amountTexts: {} }),
     };
 };

@@ -6,7 +6,7 @@ import { createOrderedId } from "../database/ids.js";
 // Small enough that a sale which needs one of a batch's rows waits only briefly.
 export const BATCH_SIZE = 1000;
 // Small enough that several statements fit the socket's buffer, so PostgreSQL never waits for one.
-const PIPELINED_BATCH_SIZE = 100;
+const PIPELINED_BATCH_SIZE = 250;
 const PIPELINE_DEPTH = 6;
 
 /**

@@ -10,7 +10,12 @@ const MAX_HEAP_MEGABYTES = 1024;
 const TIMEOUT_MINUTES = 3;
 
 const FORK_OPTIONS = {
-    execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
+    execArgv: [
+        `--max-old-space-size=${MAX_HEAP_MEGABYTES}`,
+        // A file's rows all survive, so a small young generation would only copy them again and again.
+        "--min-semi-space-size=32",
+        "--max-semi-space-size=32",
+    ],
     serialization: "advanced",
     timeout: TIMEOUT_MINUTES * 60_000,
 };

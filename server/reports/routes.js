@@ -11,6 +11,7 @@ const offsetField = defineInteger("Cursor", { min: 0, max: 10_000_000 });
 const runReport = async ({ db, user, query }, report, rowLimit) => {
     await rollUpTotals(db, user.orgId);
     return db.runTransaction(async tx => {
+        await tx.execute(sql`set transaction isolation level repeatable read`);
         // At the default 4 MB, grouping a large catalogue spills to disk.
         await tx.execute(sql`set local work_mem = '64MB'`);
         return report.loadReport(tx, user, query, rowLimit);

@@ -13,6 +13,7 @@ import {
 } from "../http/access.js";
 import { lockShift } from "../shifts/shifts.js";
 
+const MAX_LISTED_CUSTOMER_COUNT = 1000;
 const UUID_DIGIT_COUNT = 32;
 const RECEIPT_CODE_PATTERN = /^[0-9a-f]{4}[\s-]?[0-9a-f]{4}$/i;
 
@@ -91,17 +92,24 @@ export const lockSale = async (tx, user, saleId) => {
     return loadSale(tx, user, saleId);
 };
 
+// A few customers' sales are found by their ids. For many, it is faster to test the newest sales.
+const buildCustomerCondition = async (db, user, searchText) => {
+    const customerQuery = sql`
+        select id from customers where org_id = ${user.orgId} and ${buildSearchCondition("search_text", searchText)}`;
+    const customers = await db.queryRows(
+        sql`${customerQuery} limit ${MAX_LISTED_CUSTOMER_COUNT}`,
+    );
+    return customers.length < MAX_LISTED_CUSTOMER_COUNT
+        ? sql`customer_id = any (${customers.map(({ id }) => id)})`
+        : sql`customer_id is not null and exists (${customerQuery} and id = sales.customer_id offset 0)`;
+};
+
 // A receipt code is the start of the uuid, so it is a range of the primary key.
 const buildSearchFilter = async (db, user, searchText) => {
     if (!searchText) {
         return empty;
     }
-    // Given the ids, the planner can tell a rare name from a common one.
-    const { customerIds } = await db.queryRow(sql`
-        select array(
-            select id from customers where org_id = ${user.orgId} and ${buildSearchCondition("search_text", searchText)}
-        )::text as customer_ids`);
-    const matchesCustomer = sql`customer_id = any (${customerIds})`;
+    const matchesCustomer = await buildCustomerCondition(db, user, searchText);
     if (!RECEIPT_CODE_PATTERN.test(searchText)) {
         return sql`and ${matchesCustomer}`;
     }

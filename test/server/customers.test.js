@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { beforeEach, test } from "node:test";
 import sql from "sql-template-tag";
+import { insertRows } from "../../server/database/inserts.js";
 import {
     assertBooksBalance,
     assertFields,
@@ -131,3 +132,24 @@ test("deleting a customer erases their details and keeps their sales", async () 
 
 test("the books balance after these payments", () =>
     assertBooksBalance(server));
+
+test("a sales search that matches over 1,000 customers lists only their sales", async () => {
+    const largeShop = await createTestShop(server);
+    const members = Array.from({ length: 1001 }, (_, index) => ({
+        id: randomUUID(),
+        name: `Member ${index}`,
+        searchText: `member ${index}`,
+    }));
+    await insertRows(server.db, "customers", members, {
+        orgId: largeShop.orgId,
+    });
+    const lines = [buildLine(await largeShop.addProduct())];
+    const { sell } = await largeShop.openShift();
+    await sell(lines);
+    await sell(lines, { customerId: (await largeShop.addCustomer()).id });
+    await sell(lines, { customerId: members.at(-1).id });
+
+    const { items } = await largeShop.admin.get("/sales?q=member");
+
+    assertRecords(items, [{ customerName: "Member 1000" }]);
+});

@@ -1,8 +1,8 @@
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import websocket from "@fastify/websocket";
 import Fastify from "fastify";
+import helmet from "helmet";
 import { MAX_JSON_BYTES } from "../../rules/limits.js";
 import { routes } from "../routes.js";
 import { handleError } from "./errorHandler.js";
@@ -38,13 +38,15 @@ export const buildApp = async services => {
     );
     app.setErrorHandler(handleError);
     app.setNotFoundHandler(() => requireRecord(null, "address"));
-    app.addHook("onRequest", async (_request, reply) => {
+    // Built once: @fastify/helmet would build it again for every request.
+    const setSecurityHeaders = helmet();
+    app.addHook("onRequest", (request, reply, done) => {
         reply.header("cache-control", "no-store");
         // Lets a till with a wrong clock date its offline sales correctly.
         reply.header("x-server-time", db.now.getTime());
+        setSecurityHeaders(request.raw, reply.raw, done);
     });
 
-    await app.register(helmet);
     await app.register(multipart);
     await app.register(websocket, {
         options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },

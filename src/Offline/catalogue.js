@@ -36,11 +36,11 @@ const applyPage = ({ tables, manifest }, page) => {
     const { generation } = next;
     for (const [name, rows] of Object.entries(page.tables)) {
         tables[name].upsertRows(
-            rows.map(row => ({
-                generation,
-                low: name === "stock" ? isLowStock(row) : undefined,
-                ...row,
-            })),
+            rows.map(row =>
+                name === "stock"
+                    ? { generation, low: isLowStock(row), ...row }
+                    : { generation, ...row },
+            ),
         );
         next.loadedCount += rows.length;
     }

@@ -1,5 +1,5 @@
 import { splitIntoBatches } from "../../rules/collections.js";
-import { summarizeRows } from "./chunk.js";
+import { packRows, summarizeRows } from "./chunk.js";
 import { CHUNK_ROW_COUNT, createChunkedTable } from "./chunkedTable.js";
 import { sortByName } from "./searchIndex.js";
 
@@ -15,7 +15,7 @@ const getSummaryPrefix = tableName => `${KEY_PREFIX}summaries/${tableName}/`;
 const buildChunkEntries = (tableName, chunkIndex, { rows, summary }) => {
     const suffix = String(chunkIndex).padStart(CHUNK_INDEX_DIGITS, "0");
     return [
-        [getRowsPrefix(tableName) + suffix, rows],
+        [getRowsPrefix(tableName) + suffix, packRows(rows)],
         [getSummaryPrefix(tableName) + suffix, summary],
     ];
 };
@@ -26,7 +26,7 @@ const writeEntries = (storage, entries, manifest) =>
         [MANIFEST_KEY]: { ...manifest, formatVersion: FORMAT_VERSION },
     });
 
-// Version 1 has no summaries and holds its rows in id order.
+// Version 1 has no summaries, and holds its rows as objects in id order.
 const migrateVersion1 = async (storage, manifest) => {
     const entries = [];
     for (const tableName of TABLE_NAMES) {

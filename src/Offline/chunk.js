@@ -28,16 +28,36 @@ export const summarizeRows = slots => {
     };
 };
 
+/** The stored form. Naming each field once nearly halves what a start has to read. */
+export const packRows = slots => {
+    const fieldNames = Object.keys(Object.assign({}, ...slots));
+    return {
+        fieldNames,
+        rows: slots.map(row => row && fieldNames.map(name => row[name])),
+    };
+};
+
+const unpackRows = ({ fieldNames, rows }) => {
+    const unpackRow = values => {
+        const row = {};
+        fieldNames.forEach((name, index) => {
+            row[name] = values[index];
+        });
+        return row;
+    };
+    return rows.map(values => values && unpackRow(values));
+};
+
 /**
  * A run of a table's rows that stays JSON `text` until one of them is needed. `onParse(rows)` is
  * called then. A removed row is null, so every other row keeps its position.
  */
-export const createChunk = ({ text = "[]", summary = null }, onParse) => {
+export const createChunk = ({ text, summary }, onParse) => {
     const state = { text, summary, rows: null };
 
     const getRows = () => {
         if (!state.rows) {
-            state.rows = JSON.parse(state.text);
+            state.rows = state.text ? unpackRows(JSON.parse(state.text)) : [];
             state.text = null;
             onParse(state.rows);
         }

@@ -44,7 +44,7 @@ test("rows are stored 500 to a key", async context => {
 
     const rowCounts = [...till.disk]
         .filter(([key]) => key.startsWith("catalogue/products/"))
-        .map(([, text]) => JSON.parse(text).length);
+        .map(([, text]) => JSON.parse(text).rows.length);
 
     assert.deepEqual(rowCounts, [500, 500, 500, 500, 500, 100]);
 });

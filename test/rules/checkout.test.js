@@ -8,6 +8,7 @@ import {
     quoteCart,
     reviewPayment,
 } from "../../src/Offline/checkout.js";
+import { packRows } from "../../src/Offline/chunk.js";
 import { createChunkedTable } from "../../src/Offline/chunkedTable.js";
 import { assertFields } from "../support/assertions.js";
 import { buildAccountPayment, buildLine } from "../support/testShop.js";
@@ -26,7 +27,8 @@ const customer = {
     creditLimit: "100.00",
 };
 const cashier = { role: "cashier" };
-const buildTable = rows => createChunkedTable([{ text: JSON.stringify(rows) }]);
+const buildTable = rows =>
+    createChunkedTable([{ text: JSON.stringify(packRows(rows)) }]);
 const view = createCatalogueView({
     products: buildTable([product]),
     customers: buildTable([customer]),

@@ -1,10 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useMemo, useSyncExternalStore } from "react";
+import memoizeOne from "memoize-one";
+import { useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useRuntime } from "../Config/runtimeContext.js";
 import { applyQueuedSales } from "../Offline/checkout.js";
 
 const subscribeToNothing = () => () => {};
+const getSharedView = memoizeOne(applyQueuedSales);
 
 // Screens under the till must not recompute 50,000 products after each sale.
 const useStoreWhileFocused = store =>
@@ -23,7 +25,7 @@ export const useCatalogueState = () =>
 export const useCatalogue = () => {
     const { view } = useCatalogueState();
     const entries = useQueueEntries();
-    return useMemo(() => applyQueuedSales(view, entries), [view, entries]);
+    return getSharedView(view, entries);
 };
 
 /** Returns `selectValue(view)`, and renders again only when that changes. Queued sales are not allowed for. */

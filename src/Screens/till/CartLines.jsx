@@ -5,12 +5,12 @@ import { StateMessage } from "../../Components/index.js";
 import { sizes, space } from "../../Config/theme.js";
 import { useCatalogue } from "../../Hooks/useCatalogue.js";
 import CartLineRow from "./CartLineRow.jsx";
-import { useQuote } from "./useQuote.js";
+import { useSharedQuote } from "./useQuote.js";
 
 // Not virtualized: a scan then renders one row and measures none.
 const CartLines = ({ onOpenSheet }) => {
     const catalogue = useCatalogue();
-    const { lines } = useQuote().quote;
+    const { lines } = useSharedQuote();
     return (
         <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -5,13 +5,13 @@ import { Button, Notice, ValueRow } from "../../Components/index.js";
 import { palette, space } from "../../Config/theme.js";
 import { useSession } from "../../Hooks/useSession.js";
 import CartChips from "./CartChips.jsx";
-import { useQuote } from "./useQuote.js";
+import { useSharedQuote } from "./useQuote.js";
 
 const CheckoutBar = ({ onOpenSheet }) => {
     const navigation = useNavigation();
     const { formatMoney } = useSession();
-    const { cart, quote } = useQuote();
-    const hasLines = cart.lines.length > 0;
+    const quote = useSharedQuote();
+    const hasLines = quote.lines.length > 0;
     return (
         <View style={styles.bar}>
             <CartChips onOpenSheet={onOpenSheet} />

@@ -1,3 +1,4 @@
+import memoizeOne from "memoize-one";
 import { useMemo } from "react";
 import { useCatalogue } from "../../Hooks/useCatalogue.js";
 import { quoteCart } from "../../Offline/checkout.js";
@@ -17,3 +18,14 @@ export const useQuote = () => {
         [cart, catalogue],
     );
 };
+
+const getSharedQuote = memoizeOne((cart, catalogue) =>
+    quoteCart(cart, catalogue, getServerTime()),
+);
+
+/** The cart's prices, worked out once for all the parts of the till that show them. */
+export const useSharedQuote = () =>
+    getSharedQuote(
+        useTill(till => till.cart),
+        useCatalogue(),
+    );

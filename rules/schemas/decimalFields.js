@@ -30,11 +30,7 @@ const describeUnreadableValue = value =>
         ? `could be read two ways: type ${value.replace(",", "")} or ${value.replace(",", ".")}`
         : "must be a number";
 
-const findViolation = (value, { scale, max, sign }) => {
-    const decimal = parseValue(value);
-    if (!decimal) {
-        return describeUnreadableValue(value);
-    }
+const findRangeViolation = (decimal, { scale, max, sign }) => {
     if (!SIGN_RULES[sign].isValid(decimal)) {
         return SIGN_RULES[sign].requirement;
     }
@@ -44,11 +40,28 @@ const findViolation = (value, { scale, max, sign }) => {
     return decimal.abs().gt(max) ? `cannot be more than ${max}` : null;
 };
 
+const findViolation = (value, constraints) => {
+    const decimal = parseValue(value);
+    return decimal
+        ? findRangeViolation(decimal, constraints)
+        : describeUnreadableValue(value);
+};
+
+const parseValidDecimal = (value, constraints) => {
+    const decimal = parseValue(value);
+    return decimal && !findRangeViolation(decimal, constraints)
+        ? decimal.toFixed(constraints.scale)
+        : undefined;
+};
+
 /** Casts typed text to a decimal string with exactly `scale` decimals; blank becomes null. */
 const defineDecimal = (label, constraints) =>
     mixed()
         .label(label)
-        .meta({ jsonSchema: { type: "string", format: "decimal" } })
+        .meta({
+            jsonSchema: { type: "string", format: "decimal" },
+            parseValid: value => parseValidDecimal(value, constraints),
+        })
         .nullable()
         .transform(value => {
             if (typeof value === "string" && value.trim() === "") {

@@ -51,11 +51,16 @@ export const defineText = (label, maxLength = MAX_NAME_LENGTH) =>
 
 export const defineReason = () => defineText("Reason", MAX_REASON_LENGTH);
 
+const castId = value =>
+    typeof value === "string" ? value.toLowerCase() : value;
+
+const parseValidId = value =>
+    typeof value === "string" && UUID_PATTERN.test(value) ? value : undefined;
+
 export const defineId = label =>
     defineString(label)
-        .transform(value =>
-            typeof value === "string" ? value.toLowerCase() : value,
-        )
+        .meta({ parseValid: parseValidId })
+        .transform(castId)
         .nullable()
         .matches(UUID_PATTERN, `${label} is not a valid id.`);
 

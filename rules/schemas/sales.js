@@ -19,6 +19,7 @@ import {
     defineTimestamp,
     requireField,
 } from "./fields.js";
+import { buildParser } from "./parseInput.js";
 
 const discountSchema = defineObject("Discount", {
     kind: requireField(defineChoice("Discount kind", ["percent", "fixed"])),
@@ -56,6 +57,8 @@ export const saleSchema = object({
     offline: defineBoolean("Offline"),
     requestApproval: defineBoolean("Request approval"),
 });
+
+export const parseSale = buildParser(saleSchema);
 
 export const saleQuerySchema = branchPageQuerySchema.shape({
     q: defineText("Search"),

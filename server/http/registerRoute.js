@@ -1,5 +1,6 @@
 import { ROLES_BY_PERMISSION } from "../../rules/permissions.js";
 import { defineId } from "../../rules/schemas/fields.js";
+import { parseInput } from "../../rules/schemas/parseInput.js";
 import { authenticateToken, readBearerToken } from "../auth/sessions.js";
 import {
     assertBranchAccess,
@@ -23,7 +24,7 @@ const exceedsDepth = (value, remainingDepth) =>
             exceedsDepth(child, remainingDepth - 1),
         ));
 
-const validateInput = (schema, input) => {
+const assertInputShape = input => {
     if (
         typeof input !== "object" ||
         Array.isArray(input) ||
@@ -35,24 +36,23 @@ const validateInput = (schema, input) => {
             `The body must be a JSON object at most ${MAX_JSON_DEPTH} levels deep.`,
         );
     }
-    return schema.validateSync(input, { stripUnknown: true });
 };
 
-const compileValidator =
-    ({ schema }) =>
-    input => {
-        try {
-            return { value: validateInput(schema, input ?? {}) };
-        } catch (error) {
-            // yup throws a TypeError on a key that Object.prototype has, such as "toString".
-            return {
-                error:
-                    error instanceof TypeError
-                        ? createUnreadableValueError()
-                        : error,
-            };
-        }
-    };
+const buildValidator = parse => rawInput => {
+    const input = rawInput ?? {};
+    try {
+        assertInputShape(input);
+        return { value: parse(input) };
+    } catch (error) {
+        // yup throws a TypeError on a key that Object.prototype has, such as "toString".
+        return {
+            error:
+                error instanceof TypeError
+                    ? createUnreadableValueError()
+                    : error,
+        };
+    }
+};
 
 const createAuthorizer = permission => async request => {
     request.user = await authenticateToken(
@@ -87,11 +87,12 @@ const createBranchGuard =
     };
 
 /**
- * Registers `{method, url, summary, permission, query?, body?, handler, options?}`.
+ * Registers `{method, url, summary, permission, query?, body?, parseBody?, handler, options?}`.
  *
  * `permission` is a key of the permission table, or "public". `query` and `body` are yup
- * schemas. A `branchId` in the path, query or body must be one of the user's branches, or
- * with `allowsOtherBranches` one of the organization's. `options` go to Fastify.
+ * schemas; `parseBody` is a faster equivalent of `body`. A `branchId` in the path, query or body
+ * must be one of the user's branches, or with `allowsOtherBranches` one of the organization's.
+ * `options` go to Fastify.
  */
 export const registerRoute = (app, route) => {
     const { method, url, summary, permission, query, body, handler, options } =
@@ -115,7 +116,11 @@ export const registerRoute = (app, route) => {
             ...(query && { querystring: query }),
             ...(body && { body }),
         },
-        validatorCompiler: compileValidator,
+        validatorCompiler: ({ schema }) =>
+            buildValidator(
+                (schema === body && route.parseBody) ||
+                    (input => parseInput(schema, input)),
+            ),
         onRequest: isPublic ? [] : [createAuthorizer(permission)],
         preValidation: normalizePathIds,
         preHandler: isPublic ? [] : [createBranchGuard(route)],

@@ -1,4 +1,5 @@
 import {
+    parseSale,
     refusedSaleSchema,
     returnSchema,
     saleQuerySchema,
@@ -28,6 +29,7 @@ export const saleRoutes = [
         summary: "Record a sale, once per id",
         permission: "sales.create",
         body: saleSchema,
+        parseBody: parseSale,
         handler: handleRecordOnce(recordSale),
     },
     {

@@ -9,7 +9,7 @@ import {
     priceCart,
 } from "../../rules/pricing.js";
 import { findBestPromotion } from "../../rules/promotions.js";
-import { saleSchema } from "../../rules/schemas/sales.js";
+import { parseSale } from "../../rules/schemas/sales.js";
 import {
     createShortageError,
     getAvailableQuantity,
@@ -162,7 +162,7 @@ export const prepareSale = ({
         customerId: customer?.id ?? null,
         createdAt: time.toISOString(),
     };
-    const sale = saleSchema.validateSync({
+    const sale = parseSale({
         ...header,
         lines: quote.lines.map(
             ({ productId, qty, unitPrice, discount, promotion }) => ({

@@ -5,7 +5,7 @@ import Fastify from "fastify";
 import helmet from "helmet";
 import { MAX_JSON_BYTES } from "../../rules/limits.js";
 import { routes } from "../routes.js";
-import { handleError } from "./errorHandler.js";
+import { handleClientError, handleError } from "./errorHandler.js";
 import { HttpError, requireRecord } from "./errors.js";
 import { registerOpenApi } from "./openApi.js";
 import { registerRoute } from "./registerRoute.js";
@@ -22,6 +22,7 @@ export const buildApp = async services => {
         bodyLimit: MAX_JSON_BYTES,
         requestTimeout: REQUEST_TIMEOUT_MS,
         frameworkErrors: handleError,
+        clientErrorHandler: handleClientError,
         logger: { level: settings.logLevel },
     });
     for (const [name, service] of Object.entries(services)) {

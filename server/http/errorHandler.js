@@ -1,3 +1,4 @@
+import { STATUS_CODES } from "node:http";
 import { ValidationError } from "yup";
 import { RuleError } from "../../rules/errors.js";
 import { createUnreadableValueError, HttpError } from "./errors.js";
@@ -79,4 +80,33 @@ export const handleError = (error, request, reply) => {
         code: "server_error",
         message: "The server had a problem. Please try again.",
     });
+};
+
+const CLIENT_ERROR_REFUSALS = {
+    HPE_HEADER_OVERFLOW: [
+        431,
+        "too_large",
+        "A request's address and headers can be at most 16 KB.",
+    ],
+    ERR_HTTP_REQUEST_TIMEOUT: [
+        408,
+        "timeout",
+        "The request took too long to arrive.",
+    ],
+};
+
+/** Answers a request that Node's HTTP parser rejected, for which there is only the socket. */
+export const handleClientError = (error, socket) => {
+    const [status, code, message] = CLIENT_ERROR_REFUSALS[error.code] ?? [
+        400,
+        "invalid_request",
+        "The request is not valid HTTP.",
+    ];
+    const body = JSON.stringify({ code, message });
+    if (socket.writable) {
+        socket.write(
+            `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nContent-Type: application/json\r\nContent-Length: ${body.length}\r\nConnection: close\r\n\r\n${body}`,
+        );
+    }
+    socket.destroy();
 };

@@ -309,3 +309,11 @@ describe("the sign-in limit", () => {
         assertRefused(reply, 429, /Too many failed attempts/);
     });
 });
+
+test("an address over 16 KB is refused with the limit", async () => {
+    await assert.rejects(shop.admin.get(`/products?q=${"a".repeat(17_000)}`), {
+        status: 431,
+        code: "too_large",
+        message: /at most 16 KB/,
+    });
+});

@@ -41,6 +41,21 @@ test("an import stores details, limits and balances", async () => {
     );
 });
 
+test("footnotes under the table do not become customers", async () => {
+    await customers.importFile([
+        ...DEBTOR_FILE,
+        "",
+        "* Saldos al cierre",
+        "Generado el 31/01/2024",
+    ]);
+    assert.deepEqual(await customers.listValues("name"), [["Ana Peña"]]);
+});
+
+test("a name that starts like a footnote is kept within the table", async () => {
+    await customers.importFile(["Name,Phone", "*Star Bar,", "Ana,"]);
+    assert.equal((await customers.listValues("name")).length, 2);
+});
+
 describe("an opening balance", () => {
     for (const timeZone of ["Pacific/Honolulu", "Pacific/Auckland"]) {
         test(`keeps its date in ${timeZone}`, async () => {

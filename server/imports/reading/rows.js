@@ -1,13 +1,15 @@
 import { IMPORT_FIELDS } from "../../../rules/imports.js";
 import { quoteText } from "../problemLog.js";
 import { CELL_READERS } from "./cellReaders.js";
-import { isFilled } from "./cells.js";
+import { countFilledCells, isFilled } from "./cells.js";
 import { DATE_NOTATION } from "./dates.js";
 import { resolveFormats } from "./formats.js";
 import { NUMBER_NOTATION } from "./numbers.js";
 
 const TOTAL_LABEL =
     /^(sub-? ?|grand |gran |suma )?total(s|es| general)?\s*:?$/i;
+const FOOTNOTE_START =
+    /^([*†]|(not[ae]s?|source|fuente)\s*:|(page|p[aá]gina) \d|(exported|generated|printed|exportado|generado|impreso) (on|by|from|el|por|desde|\d))/i;
 // Such as a variant's handle: read as text, and never reported.
 const HELPER_FIELD = { type: "text", isHelper: true };
 
@@ -22,6 +24,9 @@ const describeFields = ({ indexes, columns }, kind) =>
             header: columns[field],
         };
     });
+
+const isFootnote = ({ cells }) =>
+    FOOTNOTE_START.test(cells.find(isFilled)) && countFilledCells(cells) === 1;
 
 const readRow = ({ rowNumber, cells }, fields, formats, problemLog) => {
     const row = { rowNumber, values: {}, errors: {} };
@@ -81,6 +86,7 @@ export const readRows = (table, mapping, job, problemLog) => {
     )
         ? table.width + 1
         : table.width;
+    const lastRecordRow = table.rows.findLast(row => !isFootnote(row));
     const rows = [];
     for (const tableRow of table.rows) {
         const row = readRow(tableRow, fields, formats, problemLog);
@@ -92,6 +98,8 @@ export const readRows = (table, mapping, job, problemLog) => {
             );
         } else if (isTotalRow(row)) {
             problemLog.skipRow(row, "name", "This row is a total.");
+        } else if (row.rowNumber > lastRecordRow?.rowNumber) {
+            problemLog.skipRow(row, null, "This row is a footnote.");
         } else {
             rows.push(row);
         }

@@ -17,9 +17,9 @@ const buildProductMessage = ({
     body: `${formatQuantity(quantity)} left at ${branchName}. The minimum is ${formatQuantity(minQuantity)}.`,
 });
 
-const buildSummaryMessage = products => ({
+const buildSummaryMessage = (branchId, products) => ({
     kind: "low_stock_summary",
-    refId: null,
+    refId: branchId,
     title: `${formatCount(products.length, "product")} low on stock`,
     body: `See the low-stock list for ${products[0].branchName}.`,
 });
@@ -43,7 +43,7 @@ export const alertLowStock = async (tx, user, levels, { summarizeAlerts }) => {
                 (select name from products where id = product_id),
                 (select name from branches where id = branch_id) as branch_name`);
         const messages = summarizeAlerts
-            ? [buildSummaryMessage(products)]
+            ? [buildSummaryMessage(branchId, products)]
             : products.map(buildProductMessage);
         await notifyPermittedUsers(
             tx,

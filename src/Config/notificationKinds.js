@@ -10,7 +10,11 @@ const NOTIFICATION_KINDS = {
     low_stock_summary: {
         icon: "alert-triangle",
         tone: "warning",
-        getDestination: () => ["Products", { filter: "low" }],
+        // The list shows only the active branch's stock.
+        getDestination: ({ refId, branchId = refId }, { activeBranchId }) =>
+            branchId === activeBranchId
+                ? ["Products", { filter: "low" }]
+                : ["BranchPicker"],
     },
     approval_requested: {
         icon: "check-square",

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { createBanners } from "../../adapters/banners.js";
 import { createFakeNotifyKit, EVENT_TYPES } from "../phone/fakeNotifyKit.js";
@@ -56,3 +56,29 @@ test("a banner press that cold-starts the app opens its subject", async () => {
         await screen.findByText("Movements at High Street"),
     ).toBeOnTheScreen();
 });
+
+test.each([
+    ["the active branch", SIGNED_IN_SESSION.activeBranchId, "Archived"],
+    ["another branch", "other-branch-id", "Choose a branch"],
+])(
+    "a low-stock summary of %s leads to that branch's list",
+    async (_subject, refId, expectedText) => {
+        const notifyKit = createFakeNotifyKit();
+        const banners = createBanners({ platform: Platform.OS, ...notifyKit });
+        await renderApp({ services: { banners } });
+        await banners.showBanner({
+            ...notification,
+            kind: "low_stock_summary",
+            refId,
+        });
+
+        await act(() =>
+            notifyKit.emitBackgroundEvent(
+                EVENT_TYPES.PRESS,
+                notifyKit.displayedNotifications.at(-1),
+            ),
+        );
+
+        expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+);

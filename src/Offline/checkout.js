@@ -64,7 +64,7 @@ export const applyQueuedSales = (view, queueEntries) => {
 };
 
 // A line's promotionId is undefined for "the best one" and null for "none".
-const resolveCartLine = (line, view, time) => {
+const resolveCartLine = (line, view, promotions, time) => {
     const product = view.getProduct(line.product.id) ?? line.product;
     const resolvedLine = {
         ...line,
@@ -73,12 +73,9 @@ const resolveCartLine = (line, view, time) => {
         unitPrice: product.price,
         taxRate: product.taxRate,
     };
-    const candidates = view
-        .listPromotions()
-        .filter(
-            ({ id }) =>
-                line.promotionId === undefined || id === line.promotionId,
-        );
+    const candidates = promotions.filter(
+        ({ id }) => line.promotionId === undefined || id === line.promotionId,
+    );
     return {
         ...resolvedLine,
         promotion: findBestPromotion(candidates, resolvedLine, time),
@@ -103,7 +100,10 @@ const findLineError = ({ product, qty }, view) => {
  * if any; a cart whose discounts no longer fit is priced without them.
  */
 export const quoteCart = (cart, view, time) => {
-    const lines = cart.lines.map(line => resolveCartLine(line, view, time));
+    const promotions = view.listPromotions();
+    const lines = cart.lines.map(line =>
+        resolveCartLine(line, view, promotions, time),
+    );
     try {
         const pricedCart = priceCart({ lines, discount: cart.discount });
         assertStorableTotal(pricedCart);

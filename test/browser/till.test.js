@@ -10,6 +10,7 @@ import {
     payExactCash,
     readSharedDocument,
 } from "../support/tillSteps.js";
+import { waitUntil } from "../support/waitUntil.js";
 
 const { server, openDevice } = await setUpBrowserTests();
 let shop, device;
@@ -128,6 +129,25 @@ test("the cart shows what was added from the product list", async () => {
     await device.tap(/Product A/);
     await device.choose("Cart");
     await device.findControl("Quantity of Product A: 2").waitFor();
+});
+
+test("scrolling a long cart reaches its oldest line", async () => {
+    await addProductA(device);
+    for (let index = 0; index < 20; index++) {
+        await shop.addProduct({ sku: `L${index}`, name: `Item ${99 - index}` });
+    }
+    await device.choose("All");
+    await device.waitForRow("Item 80", "100");
+    for (let index = 0; index < 20; index++) {
+        await device.scanCode(`L${index}`);
+    }
+    await device.waitForText("Charge $2,100.00");
+    await device.findControl("One more Item 80").hover();
+
+    await waitUntil(async () => {
+        await device.page.mouse.wheel(0, 1000);
+        return device.findControl("One more Product A").isVisible();
+    });
 });
 
 test("a wedge scanner still works after a tab was chosen", async () => {

@@ -1,5 +1,6 @@
 import Big from "big.js";
-import { ScrollView, StyleSheet } from "react-native";
+import { useState } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { toMoney } from "../../../rules/money.js";
 import { StateMessage } from "../../Components/index.js";
 import { sizes, space } from "../../Config/theme.js";
@@ -7,14 +8,29 @@ import { useCatalogue } from "../../Hooks/useCatalogue.js";
 import CartLineRow from "./CartLineRow.jsx";
 import { useSharedQuote } from "./useQuote.js";
 
-// Not virtualized: a scan then renders one row and measures none.
+const MIN_ROW_HEIGHT = 80;
+
+// Draws the rows down to a window's height past the scroll position. Unlike a virtualized list it
+// measures none, so a scan renders only its own row.
 const CartLines = ({ onOpenSheet }) => {
     const catalogue = useCatalogue();
     const { lines } = useSharedQuote();
+    const [passedRowCount, setPassedRowCount] = useState(0);
+    const rowCount =
+        passedRowCount +
+        Math.ceil(useWindowDimensions().height / MIN_ROW_HEIGHT);
+    const handleScroll = ({ nativeEvent }) =>
+        setPassedRowCount(
+            Math.ceil(
+                Math.max(nativeEvent.contentOffset.y, 0) / MIN_ROW_HEIGHT,
+            ),
+        );
     return (
         <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.lines}
+            scrollEventThrottle={32}
+            onScroll={handleScroll}
         >
             {lines.length === 0 && (
                 <StateMessage
@@ -23,7 +39,7 @@ const CartLines = ({ onOpenSheet }) => {
                     message="Scan a product, or tap one in the list."
                 />
             )}
-            {lines.map(line => (
+            {lines.slice(0, rowCount).map(line => (
                 <CartLineRow
                     key={line.productId}
                     product={line.product}

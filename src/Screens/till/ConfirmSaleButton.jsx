@@ -10,15 +10,18 @@ const ConfirmSaleButton = ({
     const [error, setError] = useState(null);
     const [isSlow, setIsSlow] = useState(false);
 
-    const confirmSale = async () => {
+    const confirmSale = () => {
         if (isSubmitting()) {
             return;
         }
         setError(null);
         const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
-        await submitSale().catch(setError);
-        clearTimeout(timer);
-        setIsSlow(false);
+        submitSale()
+            .catch(setError)
+            .finally(() => {
+                clearTimeout(timer);
+                setIsSlow(false);
+            });
     };
 
     return (

@@ -91,6 +91,23 @@ test("an interrupted first download resumes after a restart", async context => {
     assert.equal(till.getView().countProducts(), LARGE_PRODUCT_COUNT);
 });
 
+test("a product renamed to before a download's position arrives with the next sync", async context => {
+    const { shop, products, till } = await setUpLargeCatalogue(
+        context,
+        dropLaterPages,
+    );
+    const { id } = products.find(
+        product => !till.getView().getProduct(product.id),
+    );
+    await shop.admin.patch(`/products/${id}`, { name: "Apple" });
+    till.transport = deliverRequest;
+    await till.catalogue.syncChanges();
+
+    await till.catalogue.syncChanges();
+
+    assert.equal(till.getView().getProduct(id).name, "Apple");
+});
+
 test("a transaction that commits after a later one is not skipped", async context => {
     const { shop, product, till } = await setUpSellingTill(context, server);
 

@@ -20,18 +20,17 @@ const PaymentScreen = ({ navigation }) => {
     const { formatMoney } = useSession();
     const [isPickingCustomer, setIsPickingCustomer] = useState(false);
     const payment = usePayment({
-        onFinished: () => navigation.isFocused() && navigation.popTo("Till"),
+        onFinished: () => navigation.popTo("Till"),
     });
     const { quote, customer, mode, review, isSubmitting } = payment;
 
     // A cart that changed while its sale is in flight could be sold twice, so nothing may leave or edit it.
     useEffect(
         () =>
-            navigation.addListener("beforeRemove", event => {
-                if (isSubmitting() && event.data.action.type !== "POP_TO") {
-                    event.preventDefault();
-                }
-            }),
+            navigation.addListener(
+                "beforeRemove",
+                event => isSubmitting() && event.preventDefault(),
+            ),
         [navigation, isSubmitting],
     );
     const pickCustomer = () => setIsPickingCustomer(!isSubmitting());
@@ -55,7 +54,6 @@ const PaymentScreen = ({ navigation }) => {
                 />
             )}
             <Notice tone="warning" message={review.error?.message} />
-
             {Number(review.change) > 0 && (
                 <Notice
                     tone="success"
@@ -104,7 +102,6 @@ const PaymentScreen = ({ navigation }) => {
                 variant="link"
                 onPress={() => payment.setMode(mode === SPLIT ? "cash" : SPLIT)}
             />
-
             {isPickingCustomer && (
                 <CustomerPickerSheet
                     onClose={() => setIsPickingCustomer(false)}

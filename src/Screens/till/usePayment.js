@@ -85,23 +85,28 @@ export const usePayment = ({ onFinished }) => {
             shift: openShift,
             time: getServerTime(),
         });
-        const sale = await saleQueue
-            .submitSale(frozenSale)
-            .catch(async error => {
-                // The queue keeps the id of a sale that was not made, until the server has abandoned it.
-                if (saleQueue.findEntry(cart.id)) {
-                    renewCartId(cart.id);
-                }
-                if (REPRICING_CODES.includes(error.code)) {
-                    await catalogue.syncChanges();
-                    const view = applyQueuedSales(
-                        catalogue.store.getState().view,
-                        saleQueue.store.getState().entries,
-                    );
-                    setQuote(quoteCart(cart, view, getServerTime()));
-                }
-                throw error;
-            });
+        return saleQueue.submitSale(frozenSale).catch(async error => {
+            // The queue keeps the id of a sale that was not made, until the server has abandoned it.
+            if (saleQueue.findEntry(cart.id)) {
+                renewCartId(cart.id);
+            }
+            if (REPRICING_CODES.includes(error.code)) {
+                await catalogue.syncChanges();
+                const view = applyQueuedSales(
+                    catalogue.store.getState().view,
+                    saleQueue.store.getState().entries,
+                );
+                setQuote(quoteCart(cart, view, getServerTime()));
+            }
+            throw error;
+        });
+    };
+
+    const submitSale = async () => {
+        submittingRef.current = true;
+        const sale = await sendSale().finally(() => {
+            submittingRef.current = false;
+        });
         finishCart(sale);
         if (getSession().user) {
             // In the same tick, so that the till renders once.
@@ -111,12 +116,6 @@ export const usePayment = ({ onFinished }) => {
                 `The sale is complete, with ${formatMoney(sale.change)} change. Sign in again to send it.`,
             );
         }
-    };
-    const submitSale = () => {
-        submittingRef.current = true;
-        return sendSale().finally(() => {
-            submittingRef.current = false;
-        });
     };
     const isSubmitting = useCallback(() => submittingRef.current, []);
     const changeInput = input => isSubmitting() || setInput(input);

@@ -12,3 +12,12 @@ export const splitIntoBatches = (items, batchSize) =>
     Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
         items.slice(index * batchSize, (index + 1) * batchSize),
     );
+
+/** Pairs each of `fieldNames` with the value at its index. */
+export const buildRecord = (fieldNames, values) => {
+    const record = {};
+    fieldNames.forEach((fieldName, index) => {
+        record[fieldName] = values[index];
+    });
+    return record;
+};

@@ -1,3 +1,4 @@
+import { buildRecord } from "../../rules/collections.js";
 import { toFieldName } from "./naming.js";
 
 /** `queryRows` and `queryRow` give camelCase fields; `execute` gives the row count. */
@@ -7,13 +8,7 @@ export const createQueryMethods = runQuery => {
         const fieldNames = result.fields.map(column =>
             toFieldName(column.name),
         );
-        return result.rows.map(cells => {
-            const row = {};
-            fieldNames.forEach((fieldName, index) => {
-                row[fieldName] = cells[index];
-            });
-            return row;
-        });
+        return result.rows.map(cells => buildRecord(fieldNames, cells));
     };
     return {
         queryRows,

@@ -104,10 +104,10 @@ const findCorrection = (
             reason: "Already taken off by a count",
         };
     }
-    if (Big(quantity).lt(0)) {
+    if (quantity.lt(0)) {
         return {
             ...correction,
-            quantity: Big(quantity).neg(),
+            quantity: quantity.neg(),
             reason: "More left than was on record",
             isShortage: true,
         };

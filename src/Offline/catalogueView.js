@@ -3,11 +3,11 @@ import { normalizeBarcode, normalizeSku } from "../../rules/products.js";
 import { foldSearchText } from "../../rules/text.js";
 import { buildSearchIndex, searchTable } from "./searchIndex.js";
 
-const ZERO = toQuantity(0);
+const ZERO_QUANTITY = toQuantity(0);
 const NO_STOCK = {
-    quantity: ZERO,
-    reserved: ZERO,
-    minQuantity: ZERO,
+    quantity: ZERO_QUANTITY,
+    reserved: ZERO_QUANTITY,
+    minQuantity: ZERO_QUANTITY,
     low: true,
 };
 

@@ -1,3 +1,4 @@
+import { buildRecord } from "../../rules/collections.js";
 import { createDerivedValues } from "./derivedValues.js";
 
 const findMinimum = texts =>
@@ -37,16 +38,8 @@ export const packRows = slots => {
     };
 };
 
-const unpackRows = ({ fieldNames, rows }) => {
-    const unpackRow = values => {
-        const row = {};
-        fieldNames.forEach((name, index) => {
-            row[name] = values[index];
-        });
-        return row;
-    };
-    return rows.map(values => values && unpackRow(values));
-};
+const unpackRows = ({ fieldNames, rows }) =>
+    rows.map(values => values && buildRecord(fieldNames, values));
 
 /**
  * A run of a table's rows that stays JSON `text` until one of them is needed. `onParse(rows)` is

@@ -82,13 +82,14 @@ const TillPanes = ({ isPaused, onOpenSheet }) => {
         [category],
     );
 
-    // Otherwise the Enter that ends the next scan would press the button that changed the tab or the cart.
-    useEffect(() => {
-        const focusSearch = () =>
-            !isPaused && navigation.isFocused() && focusInput();
-        focusSearch();
-        return useCartStore.subscribe(focusSearch);
-    }, [chosenTab, isPaused, navigation, focusInput]);
+    // Otherwise the Enter that ends the next scan would press the button that changed the cart.
+    useEffect(
+        () =>
+            useCartStore.subscribe(
+                () => !isPaused && navigation.isFocused() && focusInput(),
+            ),
+        [isPaused, navigation, focusInput],
+    );
 
     // The chips and the list follow a frame later, so that they delay neither a sale's first line nor its change.
     const deferredTab = useDeferredValue(tab);
@@ -103,7 +104,7 @@ const TillPanes = ({ isPaused, onOpenSheet }) => {
                 <Toolbar>
                     <ProductSearchBar
                         field={search.field}
-                        focusKey="till"
+                        focusKey={String(chosenTab)}
                         isPaused={isPaused}
                         onProduct={addFoundProduct}
                     />

@@ -1,10 +1,14 @@
 import { randomUUID } from "node:crypto";
+import memoizeOne from "memoize-one";
+
+const formatTimePrefix = memoizeOne(timeMs => {
+    const digits = timeMs.toString(16).padStart(12, "0");
+    return `${digits.slice(0, 8)}-${digits.slice(8)}-7`;
+});
 
 /**
  * Returns a version 7 UUID. It starts with the time, so new rows share an index page where random
  * ids would read and write one each. randomUUID pools its entropy, which the uuid package does not.
  */
-export const createOrderedId = () => {
-    const time = Date.now().toString(16).padStart(12, "0");
-    return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
-};
+export const createOrderedId = () =>
+    formatTimePrefix(Date.now()) + randomUUID().slice(15);

@@ -27,29 +27,43 @@ const beginTransaction = client => {
             firstError ??= error;
         });
 
-    const sendQuery = query => {
+    const sendQueuedInserts = () => {
         if (queuedInserts.length > 0) {
             sendWithoutWaiting(
                 prepareStatement(combineStatements(queuedInserts.splice(0))),
             );
         }
+    };
+
+    const sendAfterInserts = query => {
+        sendQueuedInserts();
         return client.query(query);
     };
+
+    const sendBeforeInserts = query => {
+        const result = client.query(query);
+        // The socket sends the query first, so PostgreSQL runs it while the inserts are serialized.
+        process.nextTick(() => isOpen && sendQueuedInserts());
+        return result;
+    };
+
+    // A sibling of a failed Promise.all branch must not write outside the transaction.
+    const requireOpen = sendQuery => query =>
+        isOpen
+            ? sendQuery(query)
+            : Promise.reject(
+                  new Error(`Transaction already ended: ${query.text}`),
+              );
 
     sendWithoutWaiting(BEGIN);
     return {
         queueInsert: statement => queuedInserts.push(statement),
         getFirstError: () => firstError,
-        // A sibling of a failed Promise.all branch must not write outside the transaction.
-        runQuery: query =>
-            isOpen
-                ? sendQuery(query)
-                : Promise.reject(
-                      new Error(`Transaction already ended: ${query.text}`),
-                  ),
+        runQuery: requireOpen(sendAfterInserts),
+        runQueryBeforeInserts: requireOpen(sendBeforeInserts),
         commit: async () => {
             isOpen = false;
-            await sendQuery("commit");
+            await sendAfterInserts("commit");
             if (firstError) {
                 throw firstError;
             }
@@ -69,6 +83,8 @@ const beginTransaction = client => {
  * Runs `callback(tx)` atomically. Besides the query methods, `tx` has a fixed `now`;
  * `queueSignal(signal)`, emitted after the commit; and `queueInsert(statement)`, which goes out
  * just before the next query or the commit, in one statement with any others queued.
+ * `beforeInserts` has query methods that go ahead of those inserts, for a query that does not depend
+ * on them: the caller then works on its result while PostgreSQL writes.
  */
 export const runTransaction = async ({ pool, clock, events }, callback) => {
     const transaction = beginTransaction(await pool.connect());
@@ -79,6 +95,9 @@ export const runTransaction = async ({ pool, clock, events }, callback) => {
             now: clock.getTime(),
             queueInsert: transaction.queueInsert,
             queueSignal: signal => signals.push(signal),
+            beforeInserts: createQueryMethods(
+                transaction.runQueryBeforeInserts,
+            ),
             ...createQueryMethods(transaction.runQuery),
         });
         await transaction.commit();

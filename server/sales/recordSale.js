@@ -1,4 +1,3 @@
-import sql from "sql-template-tag";
 import { calculateAmountOverLimit } from "../../rules/credit.js";
 import { RuleError } from "../../rules/errors.js";
 import { toMoney } from "../../rules/money.js";
@@ -13,13 +12,8 @@ import {
 } from "../approvals/requests.js";
 import { lockSaleCustomer } from "../customers/customers.js";
 import { queueRow, queueRows } from "../database/inserts.js";
-import {
-    acquireAdvisoryLock,
-    prepareStatement,
-} from "../database/statements.js";
 import { createForbiddenError, HttpError } from "../http/errors.js";
-import { findPromotions } from "../promotions/promotions.js";
-import { assertShiftOpen, lockShift } from "../shifts/shifts.js";
+import { assertShiftOpen } from "../shifts/shifts.js";
 import { buildSale, priceSaleInput, settleSaleInput } from "./buildSale.js";
 import { completeStoredSale, flagSale, postSale } from "./postSale.js";
 import {
@@ -27,36 +21,8 @@ import {
     describeArrival,
     findCatalogueConflicts,
 } from "./saleConflicts.js";
+import { loadSaleContext } from "./saleContext.js";
 import { getSale, lockSale, presentSale } from "./saleQueries.js";
-
-// One round trip. The lock on the id comes first, so a concurrent repeat sees the stored sale.
-const loadSaleContext = async (tx, user, input) => {
-    const productIds = input.lines.map(line => line.productId);
-    const promotionIds = input.lines
-        .map(line => line.promotionId)
-        .filter(Boolean);
-    const [, shift, promotions, { isStored, isAbandoned, products }] =
-        await Promise.all([
-            acquireAdvisoryLock(tx, input.id),
-            lockShift(tx, user, input.shiftId),
-            findPromotions(tx, user, promotionIds),
-            // With the ids as JSON and OFFSET 0, one plan on the primary key serves carts of any size.
-            tx.queryRow(
-                prepareStatement(sql`
-                select exists (select from sales where id = ${input.id}) as is_stored,
-                    exists (
-                        select from abandoned_sales where id = ${input.id} and branch_id = ${input.branchId}
-                    ) as is_abandoned,
-                    coalesce(json_agg(product), '[]') as products
-                from json_array_elements_text(${JSON.stringify(productIds)}) as product_id, lateral (
-                    select id, org_id, name, sku, unit, price::text, cost::text, tax_rate::text as "taxRate", archived
-                    from products where id = product_id::uuid offset 0
-                ) as product
-                where org_id = ${user.orgId}`),
-            ),
-        ]);
-    return { isStored, isAbandoned, shift, products, promotions };
-};
 
 const assertShiftAcceptsSale = (user, shift, input) => {
     if (shift.branchId !== input.branchId) {

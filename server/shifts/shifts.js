@@ -52,23 +52,25 @@ export const assertShiftOpen = shift => {
 };
 
 /** Whatever adds money to a shift takes the default share lock; closing it takes an exclusive one. */
-export const lockShift = async (
-    tx,
-    user,
+export const buildShiftLockQuery = (
     shiftId,
     lockClause = sql`for share`,
-) => {
-    const shift = await tx.queryRow(
-        prepareStatement(sql`
-            select shifts.id, shifts.org_id, branch_id, user_id, status, opening_float, installation_id, opened_at,
-                users.name as user_name, users.role as user_role
-            from shifts
-            join users on users.id = user_id
-            where shifts.id = ${shiftId}
-            ${lockClause} of shifts`),
+) => sql`
+    select shifts.id, shifts.org_id, branch_id, user_id, status, opening_float, installation_id, opened_at,
+        users.name as user_name, users.role as user_role
+    from shifts
+    join users on users.id = user_id
+    where shifts.id = ${shiftId}
+    ${lockClause} of shifts`;
+
+export const lockShift = async (tx, user, shiftId, lockClause) =>
+    requireBranchRecord(
+        user,
+        await tx.queryRow(
+            prepareStatement(buildShiftLockQuery(shiftId, lockClause)),
+        ),
+        "shift",
     );
-    return requireBranchRecord(user, shift, "shift");
-};
 
 export const getShiftRow = async (db, user, shiftId) => {
     const shift = requireBranchRecord(

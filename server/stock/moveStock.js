@@ -53,7 +53,7 @@ const updateLevels = async (tx, changes) => {
         reserved: change.reserved,
         minQuantity: change.initialMinimum,
     }));
-    const levels = await tx.queryRows(
+    const levels = await tx.beforeInserts.queryRows(
         prepareStatement(sql`
             ${buildInsert("stock", rows, { updatedAt: tx.now })} order by 1, 2
             on conflict (product_id, branch_id) do update

@@ -1,6 +1,7 @@
 import { createDatabase } from "./database/database.js";
 import { migrateDatabase } from "./database/migrate.js";
 import { buildApp } from "./http/app.js";
+import { createImportQueue } from "./imports/importQueue.js";
 import { startJobRunner } from "./jobs/runner.js";
 import { createLiveHub } from "./live/hub.js";
 import { startSignalRelay } from "./live/relay.js";
@@ -15,7 +16,11 @@ export const startServer = async ({ settings, mailer, clock }) => {
     await migrateDatabase(db);
 
     const liveHub = createLiveHub(db);
-    const app = await buildApp({ db, settings, mailer, liveHub });
+    const importQueue = createImportQueue({
+        databaseUrl,
+        onSignal: signal => db.events.emit("signal", signal),
+    });
+    const app = await buildApp({ db, settings, mailer, liveHub, importQueue });
     db.events.on("connectionError", error =>
         app.log.warn(`database connection lost: ${error.message}`),
     );
@@ -25,6 +30,7 @@ export const startServer = async ({ settings, mailer, clock }) => {
 
     const stop = async () => {
         await app.close();
+        importQueue.stop();
         await jobRunner.stop();
         await relay.stop();
         await db.close();

@@ -13,7 +13,7 @@ import { registerRoute } from "./registerRoute.js";
 const REQUEST_TIMEOUT_MS = 300_000;
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
 
-/** Builds the Fastify app. Each of `services` (db, settings, mailer, liveHub) becomes a request property. */
+/** Builds the Fastify app. Each of `services`, such as `db`, becomes a request property. */
 export const buildApp = async services => {
     const { db, settings } = services;
     const app = Fastify({

@@ -4,27 +4,22 @@ import {
     exportQuerySchema,
 } from "../../rules/schemas/imports.js";
 import { sendCsv } from "../http/csv.js";
-import { queueImport } from "./importQueue.js";
 import {
     EXPORT_COLUMNS,
-    streamExportRecords,
+    streamExportBatches,
 } from "./products/exportProducts.js";
 import { saveUpload } from "./upload.js";
 
 const handleImport = kind => async request => {
-    const { db, settings, user, query } = request;
+    const { db, importQueue, user, query } = request;
     const onlyBranchId = user.branchIds.length === 1 ? user.branchIds[0] : null;
-    return queueImport({
-        job: {
-            ...query,
-            kind,
-            user,
-            branchId: query.branchId ?? onlyBranchId,
-            filePath: await saveUpload(request),
-            databaseUrl: settings.databaseUrl,
-            now: db.now,
-        },
-        onSignal: signal => db.events.emit("signal", signal),
+    return importQueue.runImport({
+        ...query,
+        kind,
+        user,
+        branchId: query.branchId ?? onlyBranchId,
+        filePath: await saveUpload(request),
+        now: db.now,
     });
 };
 
@@ -47,7 +42,7 @@ export const importRoutes = [
             sendCsv(reply, {
                 fileName: "products",
                 columns: EXPORT_COLUMNS,
-                records: streamExportRecords(db, user, query),
+                batches: streamExportBatches(db, user, query),
             }),
     },
 ];

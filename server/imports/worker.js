@@ -1,5 +1,5 @@
-// The entry point of the child process that runs one import. See importQueue.js.
-import { once } from "node:events";
+// The entry point of the child process that runs imports, one at a time. See importQueue.js.
+import { on } from "node:events";
 import { createDatabase } from "../database/database.js";
 import { runImport } from "./runImport.js";
 
@@ -14,16 +14,19 @@ const serializeError = ({ statusCode, code, constraint, message, stack }) => ({
 // If the server dies, so does the import, and PostgreSQL rolls its transaction back.
 process.once("disconnect", () => process.exit(1));
 
-const [job] = await once(process, "message");
+let jobTime;
 const db = createDatabase({
-    databaseUrl: job.databaseUrl,
-    clock: { getTime: () => job.now },
+    databaseUrl: process.env.DATABASE_URL,
+    clock: { getTime: () => jobTime },
 });
 db.events.on("signal", signal => process.send({ signal }));
 
-const outcome = await runImport(db, job).then(
-    report => ({ report }),
-    error => ({ error: serializeError(error) }),
-);
-await db.close();
-process.send(outcome, () => process.exit(0));
+for await (const [job] of on(process, "message")) {
+    jobTime = job.now;
+    process.send(
+        await runImport(db, job).then(
+            report => ({ report }),
+            error => ({ error: serializeError(error) }),
+        ),
+    );
+}

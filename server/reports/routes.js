@@ -1,8 +1,9 @@
 import sql from "sql-template-tag";
+import { splitIntoBatches } from "../../rules/collections.js";
 import { defineInteger } from "../../rules/schemas/fields.js";
 import { reportQuerySchema } from "../../rules/schemas/reports.js";
 import { decodeCursor, encodeCursor } from "../database/pagination.js";
-import { sendCsv } from "../http/csv.js";
+import { CSV_BATCH_SIZE, sendCsv } from "../http/csv.js";
 import { REPORTS } from "./definitions.js";
 import { rollUpTotals } from "./rollup.js";
 
@@ -56,7 +57,10 @@ export const reportRoutes = Object.entries(REPORTS).flatMap(
                 sendCsv(reply, {
                     fileName: name,
                     columns: report.columns,
-                    records: (await runReport(request, report, null)).rows,
+                    batches: splitIntoBatches(
+                        (await runReport(request, report, null)).rows,
+                        CSV_BATCH_SIZE,
+                    ),
                 }),
         },
     ],

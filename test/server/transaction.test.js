@@ -1,13 +1,11 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { after, test } from "node:test";
+import { test } from "node:test";
 import sql from "sql-template-tag";
 import { queueRow } from "../../server/database/inserts.js";
-import { startTestServer } from "../support/testServer.js";
+import { setUpTestServer } from "../support/testServer.js";
 
-const server = await startTestServer();
-const { db } = server;
-after(server.stop);
+const { db } = await setUpTestServer();
 
 const queueOrganization = (tx, id, currency = "USD") =>
     queueRow(tx, "organizations", {

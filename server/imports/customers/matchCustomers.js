@@ -35,6 +35,18 @@ const isCompatible = ({ identity: left }, { identity: right }) =>
         ? left.taxId === right.taxId
         : !differsIn("phone", left, right);
 
+// Each of MATCH_KEYS has the name or the tax ID.
+const filterCandidates = (storedCustomers, rows) => {
+    const names = new Set(rows.map(({ identity }) => identity.name));
+    const taxIds = new Set(
+        rows.map(({ identity }) => identity.taxId).filter(Boolean),
+    );
+    return storedCustomers.filter(
+        ({ identity }) =>
+            names.has(identity.name) || taxIds.has(identity.taxId),
+    );
+};
+
 /**
  * Pairs `rows` with `storedCustomers`, which each have an `identity`, where a key points to one of
  * each. Returns the pairs by row, and the unpaired rows that may or may not be a stored namesake.
@@ -42,7 +54,7 @@ const isCompatible = ({ identity: left }, { identity: right }) =>
 export const matchCustomers = (rows, storedCustomers) => {
     const customersByRow = new Map();
     const unpairedRows = new Set(rows);
-    const unpairedCustomers = new Set(storedCustomers);
+    const unpairedCustomers = new Set(filterCandidates(storedCustomers, rows));
     for (const keyFields of MATCH_KEYS) {
         if (unpairedCustomers.size === 0) {
             break;

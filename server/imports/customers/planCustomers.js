@@ -15,18 +15,20 @@ import {
     UPDATABLE_FIELDS,
 } from "./writeCustomers.js";
 
-const loadStoredCustomers = async (db, { orgId }) => {
+const loadStoredCustomers = async (db, { orgId, orgBranchIds }) => {
     const customers = await db.queryRows(sql`
-        select id, name, phone, tax_id, credit_limit, (
-            select sum(case type when 'charge' then amount else -amount end)
-            from ledger_entries
-            where customer_id = customers.id and source = 'opening_balance'
-        ) as opening_balance
+        select id, name, phone, tax_id, credit_limit, opening_balance
         from customers
+        left join (
+            select customer_id as id, sum(case type when 'charge' then amount else -amount end) as opening_balance
+            from ledger_entries
+            where branch_id = any (${orgBranchIds}) and source = 'opening_balance'
+            group by customer_id
+        ) as opening_balances using (id)
         where org_id = ${orgId} and not deleted`);
     return customers.map(customer => ({
-        ...customer,
         identity: buildIdentity(customer),
+        ...customer,
     }));
 };
 

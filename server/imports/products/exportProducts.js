@@ -1,7 +1,8 @@
+import { Readable } from "node:stream";
 import sql from "sql-template-tag";
 import { splitIntoBatches } from "../../../rules/collections.js";
 import { getScopedBranchIds } from "../../http/access.js";
-import { BATCH_SIZE } from "../batches.js";
+import { CSV_BATCH_SIZE } from "../../http/csv.js";
 
 // Codes that a spreadsheet would strip of leading zeros, or show as 7.5E+12, and those that look protected already.
 const FRAGILE_CODE = /^(0\d+|\d{12,}|\d[\d.,]*e\+?\d+|'+\d[\d.,e+]*)$/i;
@@ -36,17 +37,16 @@ const buildExportQuery = (user, query, productIds) => sql`
     where id = any (${productIds})
     order by name, id`;
 
-/** Yields every product with its stock, a batch at a time, so a large catalogue holds up no sale. */
-export const streamExportRecords = async function* (db, user, query) {
+const loadBatches = async function* (db, user, query) {
     const { productIds } = await db.queryRow(sql`
         select coalesce(json_agg(id order by name, id), '[]') as product_ids
         from products
         where org_id = ${user.orgId} and not deleted`);
-    for (const batch of splitIntoBatches(productIds, BATCH_SIZE)) {
+    for (const batch of splitIntoBatches(productIds, CSV_BATCH_SIZE)) {
         const products = await db.queryRows(
             buildExportQuery(user, query, batch),
         );
-        yield* products.map(product => ({
+        yield products.map(product => ({
             ...product,
             sku: protectCode(product.sku),
             barcode: protectCode(product.barcode),
@@ -55,3 +55,7 @@ export const streamExportRecords = async function* (db, user, query) {
         }));
     }
 };
+
+/** Streams every product with its stock. PostgreSQL reads the next batch while one is formatted. */
+export const streamExportBatches = (db, user, query) =>
+    Readable.from(loadBatches(db, user, query), { highWaterMark: 2 });

@@ -18,6 +18,21 @@ const generateSku = name => {
     return `${prefix || "item"}-${digest}`.toUpperCase();
 };
 
+/** Lists every SKU key and barcode key under which matchProducts may look for a row's stored product. */
+export const listLookupKeys = rows => ({
+    skuKeys: rows
+        .flatMap(
+            ({ values: { sku, barcode, name } }) =>
+                sku ?? [barcode, name && generateSku(name)],
+        )
+        .filter(Boolean)
+        .map(normalizeSku),
+    barcodeKeys: rows
+        .map(({ values }) => values.barcode)
+        .filter(Boolean)
+        .map(normalizeBarcode),
+});
+
 /**
  * Gives each importable row its SKU and barcode, and finds the stored product that it updates.
  * Returns `{record, storedProduct}` for each; other rows are logged as skipped.

@@ -1,15 +1,26 @@
-import sql from "sql-template-tag";
+import sql, { empty } from "sql-template-tag";
 import { formatCount } from "../../../rules/format.js";
 import { toQuantity } from "../../../rules/money.js";
 import { assertBranchChosen, findChanges } from "../planning.js";
 import { buildColumnQuestion } from "../questions.js";
-import { matchProducts } from "./matchProducts.js";
+import { listLookupKeys, matchProducts } from "./matchProducts.js";
 import { resolveVariants } from "./variants.js";
 import { buildProductTransactions, UPDATABLE_FIELDS } from "./writeProducts.js";
 
 const ZERO_QUANTITY = toQuantity(0);
 
-const loadStoredProducts = (db, { user, branchId }) =>
+// Past this many rows, reading the whole catalogue is about as fast as looking each one up.
+const MAX_LOOKUP_ROW_COUNT = 20_000;
+
+const buildLookupFilter = rows => {
+    if (rows.length > MAX_LOOKUP_ROW_COUNT) {
+        return empty;
+    }
+    const { skuKeys, barcodeKeys } = listLookupKeys(rows);
+    return sql`and (sku_key = any (${skuKeys}) or barcode_key = any (${barcodeKeys}))`;
+};
+
+const loadStoredProducts = (db, { user, branchId }, rows) =>
     db.queryRows(sql`
         select id, sku, sku_key, barcode, barcode_key, name, category, unit, price, cost, tax_rate, archived,
             quantity, min_quantity,
@@ -18,7 +29,7 @@ const loadStoredProducts = (db, { user, branchId }) =>
             ) as has_movements
         from products
         left join stock on product_id = products.id and branch_id = ${branchId}
-        where org_id = ${user.orgId} and not deleted`);
+        where org_id = ${user.orgId} and not deleted ${buildLookupFilter(rows)}`);
 
 const buildEntry = ({ record, storedProduct }) => {
     const storedMinimum = storedProduct?.minQuantity ?? ZERO_QUANTITY;
@@ -60,9 +71,10 @@ export const planProductImport = async (
     job,
     { rows, columns, problemLog },
 ) => {
+    const productRows = resolveVariants(rows);
     const matches = matchProducts(
-        resolveVariants(rows),
-        await loadStoredProducts(db, job),
+        productRows,
+        await loadStoredProducts(db, job, productRows),
         problemLog,
     );
     const entries = matches.map(buildEntry);

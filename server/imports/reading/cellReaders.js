@@ -4,7 +4,7 @@ import {
     MAX_NAME_LENGTH,
     MAX_QUANTITY,
 } from "../../../rules/limits.js";
-import { MONEY_SCALE, QUANTITY_SCALE } from "../../../rules/money.js";
+import { MONEY_SCALE, QUANTITY_SCALE, ZERO } from "../../../rules/money.js";
 import { foldSearchText } from "../../../rules/text.js";
 import { unescapeCsvText } from "../../http/csv.js";
 import { DATE_NOTATION, parseDay } from "./dates.js";
@@ -44,7 +44,7 @@ const createDecimalReader =
         if (!number) {
             return { problem: "is not a number" };
         }
-        if (number.lt(0) && !allowsNegative) {
+        if (number.lt(ZERO) && !allowsNegative) {
             return { problem: "is negative" };
         }
         const rounded = number.round(scale, Big.roundHalfUp);

@@ -1,3 +1,5 @@
+import memoizeOne from "memoize-one";
+
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const dayFormatters = new Map();
@@ -11,16 +13,17 @@ export const addMinutes = (time, minuteCount) =>
 export const addDays = (day, dayCount) =>
     new Date(Date.parse(day) + dayCount * DAY_MS).toISOString().split("T")[0];
 
+const createDayFormatter = timeZone =>
+    // Swedish dates are written in ISO 8601.
+    memoizeOne(new Intl.DateTimeFormat("sv-SE", { timeZone }).format);
+
 /** Returns the `YYYY-MM-DD` on which `time` falls in `timeZone`. */
 export const getBusinessDay = (time, timeZone) => {
     if (!dayFormatters.has(timeZone)) {
-        // Swedish dates are written in ISO 8601.
-        dayFormatters.set(
-            timeZone,
-            new Intl.DateTimeFormat("sv-SE", { timeZone }),
-        );
+        dayFormatters.set(timeZone, createDayFormatter(timeZone));
     }
-    return dayFormatters.get(timeZone).format(time);
+    // A day starts on a whole second, so the times within one share a result.
+    return dayFormatters.get(timeZone)(Math.floor(time / 1000) * 1000);
 };
 
 /** Returns the first instant of `day` in `timeZone`. Every UTC offset is a multiple of 15 minutes, up to 14 hours. */

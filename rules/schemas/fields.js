@@ -67,6 +67,7 @@ export const defineId = label =>
 export const defineChoice = (label, choices) =>
     mixed()
         .label(label)
+        .meta({ parseValid: value => choices.find(choice => choice === value) })
         .oneOf(choices, `${label} must be one of: ${choices.join(", ")}.`);
 
 export const defineBoolean = label =>

@@ -1,4 +1,4 @@
-import sql, { empty, join } from "sql-template-tag";
+import sql, { empty } from "sql-template-tag";
 import { hasPermission } from "../../rules/permissions.js";
 import {
     decodeCursor,
@@ -94,29 +94,19 @@ const readPosition = async (db, { cursor, branchId }, tables) => {
 };
 
 const countRows = async (db, tables) => {
-    const counts = tables.map(
-        ({ source }) => sql`(select count(*) from ${source})`,
+    const counts = await Promise.all(
+        tables.map(({ source }) =>
+            db.queryRow(
+                sql`select count(*)::integer as row_count from ${source}`,
+            ),
+        ),
     );
-    const { rowCount } = await db.queryRow(
-        sql`select (${join(counts, " + ")})::integer as row_count`,
-    );
-    return rowCount;
+    return counts.reduce((sum, { rowCount }) => sum + rowCount, 0);
 };
 
-/**
- * Returns one page of `{tables, cursor, hasMore, reset, totalCount}`. With `reset` the client
- * discards what it holds, and `totalCount` is the size of the full download that follows.
- */
-export const listCatalogueChanges = async (db, user, query) => {
-    const tables = listCachedTables(user, query.branchId);
-    const position = await readPosition(db, query, tables);
-    const { epoch, previousSnapshot, passSnapshot, reset } = position;
-    const page = {
-        tables: {},
-        reset,
-        totalCount: reset ? await countRows(db, tables) : null,
-    };
-
+const readPage = async (db, tables, position) => {
+    const { epoch, previousSnapshot, passSnapshot } = position;
+    const rowsByTable = {};
     let remainingCount = PAGE_ROW_COUNT;
     let { tableIndex, tableCursor } = position;
     while (tableIndex < tables.length && remainingCount > 0) {
@@ -126,7 +116,7 @@ export const listCatalogueChanges = async (db, user, query) => {
             orderBy,
             page: { cursor: tableCursor, limit: remainingCount },
         });
-        page.tables[name] = items;
+        rowsByTable[name] = items;
         remainingCount -= items.length;
         tableCursor = next;
         tableIndex += next ? 0 : 1;
@@ -135,5 +125,20 @@ export const listCatalogueChanges = async (db, user, query) => {
     const nextPosition = hasMore
         ? [epoch, previousSnapshot, passSnapshot, tableIndex, tableCursor]
         : [epoch, passSnapshot, null, 0, null];
-    return { ...page, cursor: encodeCursor(nextPosition), hasMore };
+    return { tables: rowsByTable, cursor: encodeCursor(nextPosition), hasMore };
+};
+
+/**
+ * Returns one page of `{tables, cursor, hasMore, reset, totalCount}`. With `reset` the client
+ * discards what it holds, and `totalCount` is the size of the full download that follows.
+ */
+export const listCatalogueChanges = async (db, user, query) => {
+    const tables = listCachedTables(user, query.branchId);
+    const position = await readPosition(db, query, tables);
+    const { reset } = position;
+    const [page, totalCount] = await Promise.all([
+        readPage(db, tables, position),
+        reset ? countRows(db, tables) : null,
+    ]);
+    return { ...page, reset, totalCount };
 };

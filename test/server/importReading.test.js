@@ -28,6 +28,26 @@ const readFile = async (content, options) => {
 const listOptionLabels = ({ questions }) =>
     questions.flatMap(({ options }) => options.map(({ label }) => label));
 
+describe("the notice about an assumed encoding", () => {
+    const listNotices = async (name, encoding) => {
+        const bytes = iconv.encode(`Name,Price\n${name},1\n`, encoding);
+        return (await readTable(bytes, { kind: "products" })).notices;
+    };
+
+    test("quotes a word as it was read", async () => {
+        const [notice] = await listNotices("Молоко", "windows-1251");
+        assert.match(notice, /If “Ìîëîêî” looks wrong/);
+    });
+
+    test("is absent for UTF-8", async () => {
+        assert.deepEqual(await listNotices("Молоко", "utf-8"), []);
+    });
+
+    test("is absent for ASCII", async () => {
+        assert.deepEqual(await listNotices("Milk", "ascii"), []);
+    });
+});
+
 describe("the same data saved another way", () => {
     const CLEAN_TEXT =
         "Código,Nombre,Precio\n007,Piña,1250.50\n008,Café,3.00\n";

@@ -2,15 +2,17 @@ import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import Papa from "papaparse";
 import { createUnreadableError } from "../errors.js";
+import { quoteText } from "../problemLog.js";
 import { cleanText } from "./cells.js";
 import { countRecognisedFields, HEADER_SEARCH_ROW_COUNT } from "./headerRow.js";
 
 const ENCODINGS = ["utf-8", "utf-16", "utf-16-le", "utf-16-be", "cp1252"];
 // The comma is last because, as a decimal mark, it also splits the rows of other formats evenly.
 const DELIMITERS = ["\t", ";", "|", ","];
+const MAX_WORD_LENGTH = 20;
 const SAMPLE_LENGTH = 64 * 1024;
 
-const decodeText = bytes => {
+const detectEncoding = bytes => {
     const { encoding } = chardet.detect(bytes, {
         includeEncodings: ENCODINGS,
         maxBytes: bytes.length,
@@ -18,7 +20,21 @@ const decodeText = bytes => {
     if (!encoding) {
         throw createUnreadableError();
     }
-    return iconv.decode(bytes, encoding);
+    return encoding;
+};
+
+// Detection tells legacy code pages apart too unreliably, so the user checks the reading.
+const describeAssumedEncoding = (text, encoding) => {
+    const index = encoding === "Windows-1252" ? text.search(/\P{ASCII}/u) : -1;
+    if (index === -1) {
+        return [];
+    }
+    const [example] = text
+        .slice(Math.max(index - MAX_WORD_LENGTH, 0), index + MAX_WORD_LENGTH)
+        .match(/\w*\P{ASCII}+\p{L}*/u);
+    return [
+        `This file does not say which alphabet it uses, so it is read as Western European. If ${quoteText(example)} looks wrong, save the file as CSV UTF-8 or XLSX and choose it again.`,
+    ];
 };
 
 const scoreDelimiter = (sample, delimiter, job) => {
@@ -47,9 +63,10 @@ const chooseDelimiter = (text, job) =>
             right.splitRowCount - left.splitRowCount,
     )[0].delimiter;
 
-/** Calls `onRow(cells, rowNumber)` for each row, numbered as a spreadsheet would show it. */
+/** Calls `onRow(cells, rowNumber)` for each row, numbered as a spreadsheet would show it. Returns notices about the encoding. */
 export const readCsvRows = (bytes, job, onRow) => {
-    const text = decodeText(bytes).replace(/\r\n?/g, "\n");
+    const encoding = detectEncoding(bytes);
+    const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, "\n");
     let rowNumber = 0;
     Papa.parse(text, {
         delimiter: chooseDelimiter(text, job),
@@ -66,4 +83,5 @@ export const readCsvRows = (bytes, job, onRow) => {
             onRow(data.map(cleanText), rowNumber);
         },
     });
+    return describeAssumedEncoding(text, encoding);
 };

@@ -35,10 +35,10 @@ const readFilledRows = async (bytes, job) => {
             notices: await readWorkbookRows(bytes, job, collectRow),
         };
     }
-    if (bytes.length > 0) {
-        readCsvRows(bytes, job, collectRow);
-    }
-    return { rows, notices: [] };
+    return {
+        rows,
+        notices: bytes.length > 0 ? readCsvRows(bytes, job, collectRow) : [],
+    };
 };
 
 /** Gives each column that has a header or a value a unique header, and its first value as an example. */

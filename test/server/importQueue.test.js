@@ -6,9 +6,11 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { after, test } from "node:test";
 import { authenticateToken } from "../../server/auth/sessions.js";
+import { acquireAdvisoryLock } from "../../server/database/statements.js";
 import { createImportQueue } from "../../server/imports/importQueue.js";
 import { setUpTestServer } from "../support/testServer.js";
 import { createTestShop } from "../support/testShop.js";
+import { waitUntil } from "../support/waitUntil.js";
 
 const server = await setUpTestServer();
 const shop = await createTestShop(server);
@@ -75,4 +77,18 @@ test("a worker that died while idle is replaced", async context => {
     workers[0].kill("SIGKILL");
     await once(workers[0], "close");
     assert.equal((await importCsv()).created, 1);
+});
+
+test("a worker that dies during an import fails it", async context => {
+    const importCsv = startQueue(context);
+    const rejection = await server.db.runTransaction(async tx => {
+        // Holding the import's lock keeps the job from finishing first.
+        await acquireAdvisoryLock(tx, `import products ${shop.orgId}`);
+        const outcome = importCsv(undefined, { commit: true }).catch(
+            error => error,
+        );
+        process.kill(await waitUntil(() => workers[0]?.pid), "SIGKILL");
+        return outcome;
+    });
+    assert.match(rejection.message, /signalCode=SIGKILL/);
 });

@@ -1,4 +1,4 @@
-import sql, { empty } from "sql-template-tag";
+import sql, { empty, join } from "sql-template-tag";
 import { hasPermission } from "../../rules/permissions.js";
 import {
     decodeCursor,
@@ -94,14 +94,13 @@ const readPosition = async (db, { cursor, branchId }, tables) => {
 };
 
 const countRows = async (db, tables) => {
-    const counts = await Promise.all(
-        tables.map(({ source }) =>
-            db.queryRow(
-                sql`select count(*)::integer as row_count from ${source}`,
-            ),
-        ),
+    const counts = tables.map(
+        ({ source }) => sql`(select count(*) from ${source})`,
     );
-    return counts.reduce((sum, { rowCount }) => sum + rowCount, 0);
+    const { rowCount } = await db.queryRow(
+        sql`select (${join(counts, " + ")})::integer as row_count`,
+    );
+    return rowCount;
 };
 
 const readPage = async (db, tables, position) => {

@@ -1,5 +1,6 @@
 import sql, { raw } from "sql-template-tag";
 import { DISPATCHED_STATUSES } from "../../rules/orders.js";
+import { SIGNED_LEDGER_AMOUNT } from "../customers/ledger.js";
 import { TOTAL_PERIODS } from "../reports/rollup.js";
 
 /** Selects the `keys` for which two queries' `value` columns add up differently. */
@@ -73,11 +74,11 @@ export const INVARIANTS = {
     "a balance equals its ledger": compareSums(
         "customer_id",
         sql`select id as customer_id, balance as value from customers`,
-        sql`select customer_id, case type when 'charge' then amount else -amount end as value from ledger_entries`,
+        sql`select customer_id, ${SIGNED_LEDGER_AMOUNT} as value from ledger_entries`,
     ),
     "a ledger equals account charges less debt payments": compareSums(
         "customer_id",
-        sql`select customer_id, case type when 'charge' then amount else -amount end as value
+        sql`select customer_id, ${SIGNED_LEDGER_AMOUNT} as value
             from ledger_entries where source <> 'opening_balance'`,
         sql`select customer_id, case kind when 'debt' then -amount else amount end as value
             from payments where kind = 'debt' or method = 'account'`,

@@ -8,6 +8,9 @@ import { queryPage } from "../database/pagination.js";
 import { buildRecordSet } from "../database/statements.js";
 import { getCustomer, signalCustomerChange } from "./customers.js";
 
+/** What a row of ledger_entries adds to its customer's balance. */
+export const SIGNED_LEDGER_AMOUNT = sql`case type when 'charge' then amount else -amount end`;
+
 /**
  * The only writer of balances and ledger entries. Call it before moveStock.
  *

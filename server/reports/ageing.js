@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
 import { getBusinessDay } from "../clock.js";
+import { SIGNED_LEDGER_AMOUNT } from "../customers/ledger.js";
 import { getScopedBranchIds } from "../http/access.js";
 
 /**
@@ -16,7 +17,7 @@ export const loadReceivablesAgeing = async (db, user, query, rowLimit) => {
             select id as customer_id, balance - coalesce(later.amount, 0) as balance
             from customers
             left join (
-                select customer_id as id, sum(case type when 'charge' then amount else -amount end) as amount
+                select customer_id as id, sum(${SIGNED_LEDGER_AMOUNT}) as amount
                 from ${entries} and business_day > ${asOfDay}
                 group by customer_id
             ) as later using (id)

@@ -2,6 +2,7 @@ import sql from "sql-template-tag";
 import { formatCount } from "../../../rules/format.js";
 import { hasPermission } from "../../../rules/permissions.js";
 import { getBusinessDay } from "../../clock.js";
+import { SIGNED_LEDGER_AMOUNT } from "../../customers/ledger.js";
 import {
     assertBranchChosen,
     findChanges,
@@ -20,7 +21,7 @@ const loadStoredCustomers = async (db, { orgId, orgBranchIds }) => {
         select id, name, phone, tax_id, credit_limit, opening_balance
         from customers
         left join (
-            select customer_id as id, sum(case type when 'charge' then amount else -amount end) as opening_balance
+            select customer_id as id, sum(${SIGNED_LEDGER_AMOUNT}) as opening_balance
             from ledger_entries
             where branch_id = any (${orgBranchIds}) and source = 'opening_balance'
             group by customer_id
